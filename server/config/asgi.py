@@ -1,0 +1,23 @@
+"""The ASGI application: HTTP through Django, WebSockets through Channels."""
+
+import os
+
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+django_application = get_asgi_application()
+
+# These modules import models, which requires the app registry that the call above populates.
+from core.body_limit import limit_request_body  # noqa: E402
+from recommendations import urls as recommendation_urls  # noqa: E402
+from watchlist import urls as watchlist_urls  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {
+        "http": limit_request_body(django_application),
+        "websocket": URLRouter(
+            [*recommendation_urls.websocket_urlpatterns, *watchlist_urls.websocket_urlpatterns]
+        ),
+    }
+)
