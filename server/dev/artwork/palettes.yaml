@@ -18,12 +18,12 @@ dawn:
   ground: "#17242a"
 
 meadow:
-  sky: "#7fbfd0"
-  horizon: "#e6eec8"
+  sky: "#68b2cc"
+  horizon: "#d5e8c6"
   sun: "#fff8dc"
   light: "#fffbe8"
   accent: "#e2603f"
-  far: "#a3c79a"
+  far: "#98c294"
   middle: "#5f9a63"
   near: "#356a44"
   ground: "#14301f"
@@ -41,13 +41,13 @@ dusk:
 
 midnight:
   sky: "#0f1f4b"
-  horizon: "#2a9a9c"
+  horizon: "#2fa5a3"
   sun: "#ffd96a"
   light: "#ffe9a6"
   accent: "#ee6c4d"
-  far: "#1d7087"
-  middle: "#15506e"
-  near: "#0d3050"
+  far: "#1b6886"
+  middle: "#154f73"
+  near: "#0c2a48"
   ground: "#061224"
 
 crimson:
@@ -90,7 +90,7 @@ cosmos:
   light: "#ffe5cf"
   accent: "#ee7a6a"
   far: "#74407e"
-  middle: "#4c2a66"
+  middle: "#553070"
   near: "#2a1845"
   ground: "#0b0718"
 
@@ -129,22 +129,22 @@ sepia:
 
 frost:
   sky: "#5c8fbf"
-  horizon: "#d6e9f2"
+  horizon: "#c6deee"
   sun: "#fdfeff"
   light: "#ffffff"
   accent: "#d9504a"
-  far: "#9fc2dc"
+  far: "#94b9d8"
   middle: "#6592bb"
   near: "#365c88"
   ground: "#0f1e36"
 
 candy:
   sky: "#ee8fb0"
-  horizon: "#fddcc8"
+  horizon: "#fcd0bf"
   sun: "#fff7dc"
   light: "#fffaf0"
   accent: "#3fb0ac"
-  far: "#e7a2be"
+  far: "#e298b8"
   middle: "#bd6c9f"
   near: "#7e4079"
   ground: "#2e1433"
@@ -155,8 +155,8 @@ ember:
   sun: "#ffb43c"
   light: "#ffe0a0"
   accent: "#f7862a"
-  far: "#9c3414"
-  middle: "#66200f"
+  far: "#8f3013"
+  middle: "#68210f"
   near: "#3a130c"
   ground: "#0e0606"
 

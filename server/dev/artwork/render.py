@@ -24,7 +24,7 @@ class ViewBox(NamedTuple):
 
 
 POSTER_VIEW_BOX = ViewBox(-300, 0, 600, 900)
-BACKDROP_VIEW_BOX = ViewBox(-800, -60, 1600, 900)
+BACKDROP_VIEW_BOX = ViewBox(-800, -20, 1600, 900)
 JPEG_QUALITY = 90
 
 PACKAGE_DIRECTORY = Path(__file__).parent

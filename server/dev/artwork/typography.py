@@ -10,7 +10,7 @@ from PIL import ImageFont
 ASSETS_DIRECTORY = Path(__file__).parents[3] / "src" / "assets"
 MEASUREMENT_FONT_SIZE = 1000
 MAX_LINE_WIDTH = 510
-CAPTION_CENTER_Y = 762
+CAPTION_CENTER_Y = 764
 BLOCK_SPACING = 16
 
 
@@ -39,7 +39,7 @@ TITLE_STYLE = TextStyle(
     color="#fff8ec",
     letter_spacing_em=0,
     line_height_em=1.08,
-    max_font_sizes=(76, 62, 45, 34),
+    max_font_sizes=(76, 62, 44, 33),
 )
 DIRECTOR_STYLE = TextStyle(
     font_path=ASSETS_DIRECTORY / "fonts" / "Inter-Medium.ttf",
