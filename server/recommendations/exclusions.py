@@ -1,0 +1,54 @@
+"""The films that a search must not return."""
+
+from dataclasses import dataclass
+
+from films.mentions import FilmMention
+from films.models import Film
+from films.names import is_name_in_text
+from recommendations.model_request import MAX_AVOIDED_FILM_COUNT
+from recommendations.models import Recommendation, Search
+from watchlist.selectors import get_watched_items
+
+MENTION_COLUMNS = ("film_id", "title", "year", "director")
+
+
+@dataclass(frozen=True)
+class Exclusions:
+    # Enforced after resolution.
+    film_ids: frozenset[int]
+    # The excluded films whose titles are known, the likeliest suggestions first.
+    mentions: list[FilmMention]
+
+
+def load_exclusions(search: Search, requested_film_ids: list[int]) -> Exclusions:
+    """Combine `requested_film_ids` with the films that the search's account has watched."""
+    watched_items = get_watched_items(search.user_id) if search.user_id else None
+    rows = [] if watched_items is None else list(watched_items.values_list(*MENTION_COLUMNS))
+    watched_ids = [film_id for film_id, *_ in rows]
+    other_films = Film.objects.filter(film_id__in=set(requested_film_ids) - set(watched_ids))
+    rows += other_films.values_list(*MENTION_COLUMNS)
+
+    mentions_by_id = {film_id: FilmMention(*fields) for film_id, *fields in rows}
+    film_ids = [*requested_film_ids, *watched_ids]
+    ordered_mentions = {
+        film_id: mentions_by_id[film_id] for film_id in film_ids if film_id in mentions_by_id
+    }
+    return Exclusions(frozenset(film_ids), _prioritize_mentions(search, ordered_mentions))
+
+
+def _prioritize_mentions(search: Search, mentions: dict[int, FilmMention]) -> list[FilmMention]:
+    """Move the films shown for this prompt, then those by a director it names, to the front."""
+    if len(mentions) <= MAX_AVOIDED_FILM_COUNT:
+        return list(mentions.values())
+    shown_ids = set(
+        Recommendation.objects.filter(
+            search__subject=search.subject, search__prompt=search.prompt
+        ).values_list("film_id", flat=True)
+    )
+    directors = {mention.director for mention in mentions.values()}
+    named_directors = {name for name in directors if is_name_in_text(name, search.prompt)}
+
+    def get_priority(film_id: int) -> tuple[bool, bool]:
+        return film_id in shown_ids, mentions[film_id].director in named_directors
+
+    return [mentions[film_id] for film_id in sorted(mentions, key=get_priority, reverse=True)]
