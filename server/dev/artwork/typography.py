@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import combinations, pairwise
+from math import hypot
 from pathlib import Path
 
 from PIL import ImageFont
@@ -12,6 +13,7 @@ MEASUREMENT_FONT_SIZE = 1000
 MAX_LINE_WIDTH = 510
 CAPTION_CENTER_Y = 764
 BLOCK_SPACING = 16
+INLINE_SUBTITLE_PENALTY_EM = 1
 
 
 @dataclass(frozen=True)
@@ -88,9 +90,18 @@ def fit_text(segments: list[str], separator: str, style: TextStyle) -> TextBlock
 def balance_lines(
     segments: list[str], separator: str, line_count: int, style: TextStyle
 ) -> list[str]:
-    """Join `segments` into `line_count` lines, minimizing the width of the widest line."""
+    """Join `segments` into `line_count` lines, minimizing `compute_wrap_cost`."""
     candidates = (
         [separator.join(segments[start:end]) for start, end in pairwise((0, *break_indexes, None))]
         for break_indexes in combinations(range(1, len(segments)), line_count - 1)
     )
-    return min(candidates, key=lambda lines: max(map(style.measure_width_em, lines)))
+    return min(candidates, key=lambda lines: compute_wrap_cost(lines, style))
+
+
+def compute_wrap_cost(lines: list[str], style: TextStyle) -> float:
+    """Return the Euclidean norm of the line widths, which is lowest when they are equal.
+
+    A subtitle that starts mid-line adds a penalty.
+    """
+    penalty_em = sum(INLINE_SUBTITLE_PENALTY_EM for line in lines if ": " in line)
+    return hypot(*map(style.measure_width_em, lines)) + penalty_em

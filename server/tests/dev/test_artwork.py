@@ -93,6 +93,12 @@ def test_title_wraps_into_balanced_lines():
     assert title_block.lines == ["In the Mood", "for Love"]
 
 
+def test_subtitle_starts_on_a_new_line():
+    (_, title_block), _ = lay_out_caption("Léon: The Professional", "Luc Besson")
+
+    assert title_block.lines == ["Léon:", "The Professional"]
+
+
 def test_directors_wrap_only_between_names():
     _, (_, director_block) = lay_out_caption(
         "Airplane!", "Jim Abrahams, David Zucker, Jerry Zucker"
