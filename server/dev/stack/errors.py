@@ -1,0 +1,2 @@
+class StackError(Exception):
+    """A failure that is reported as one line, without a traceback."""
