@@ -72,17 +72,20 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 # Redis, Channels and Celery
 
 REDIS_URL: str = env.str("REDIS_URL")
-# socket_timeout exceeds the longest blocking read, which is the 5 s of channels-redis.
+# socket_timeout exceeds the longest blocking read, which is the BLPOP of a waiting search.
 # Each waiting search holds one connection, so the default max_connections of 100 is too low.
 REDIS_CONNECTION_OPTIONS = {
     "socket_connect_timeout": 2,
     "socket_timeout": 10,
     "max_connections": 2000,
 }
+# With a socket_timeout, redis-py writes through asyncio.wait_for, which on Python 3.11 can lose a
+# cancellation. The consumer of a closed WebSocket would then never end.
+CHANNEL_LAYER_CONNECTION_OPTIONS = {**REDIS_CONNECTION_OPTIONS, "socket_timeout": None}
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_CONNECTION_OPTIONS}]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, **CHANNEL_LAYER_CONNECTION_OPTIONS}]},
     }
 }
 CELERY_BROKER_URL = REDIS_URL
@@ -127,11 +130,13 @@ STORAGES = {
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.DepthLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.exception_handlers.handle_api_exception",
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
+    # An error message can quote a lone surrogate from the request, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 SIMPLE_JWT = {

@@ -20,24 +20,44 @@ def limit_request_body(application: ASGI3Application) -> ASGI3Application:
     async def handle_request(
         scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
-        byte_count = 0
-
-        async def receive_within_limit() -> ASGIReceiveEvent:
-            nonlocal byte_count
-            event = await receive()
-            # After the body, Django accepts only http.disconnect, so further chunks are discarded.
-            while event["type"] == "http.request" and _exceeds_limit(byte_count):
-                event = await receive()
-            if event["type"] == "http.request":
-                byte_count += len(event.get("body", b""))
-                if _exceeds_limit(byte_count):
-                    event["more_body"] = False
-            return event
-
-        await application(scope, receive_within_limit, send)
+        if scope["type"] != "http":
+            raise ValueError(f"Expected the scope type 'http', got {scope['type']!r}.")
+        body = await _read_body(receive)
+        if body is None:
+            return
+        # DRF treats a request without Content-Length, such as a chunked one, as having no body.
+        headers = [header for header in scope["headers"] if header[0] != b"content-length"]
+        headers.append((b"content-length", str(len(body)).encode()))
+        await application({**scope, "headers": headers}, _replay_body(body, receive), send)
 
     return handle_request
 
 
-def _exceeds_limit(byte_count: int) -> bool:
-    return byte_count > settings.DATA_UPLOAD_MAX_MEMORY_SIZE
+async def _read_body(receive: ASGIReceiveCallable) -> bytes | None:
+    """Return the possibly truncated body, or None if the client disconnects before its end."""
+    body = bytearray()
+    while len(body) <= settings.DATA_UPLOAD_MAX_MEMORY_SIZE:
+        event = await receive()
+        if event["type"] != "http.request":
+            return None
+        body += event.get("body", b"")
+        if not event.get("more_body"):
+            break
+    return bytes(body)
+
+
+def _replay_body(body: bytes, receive: ASGIReceiveCallable) -> ASGIReceiveCallable:
+    """Return a replacement for `receive` that yields `body` and then only the disconnection."""
+    is_body_pending = True
+
+    async def receive_event() -> ASGIReceiveEvent:
+        nonlocal is_body_pending
+        if is_body_pending:
+            is_body_pending = False
+            return {"type": "http.request", "body": body, "more_body": False}
+        event = await receive()
+        while event["type"] == "http.request":
+            event = await receive()
+        return event
+
+    return receive_event

@@ -17,7 +17,7 @@ from core.errors import ApiError
 logger = logging.getLogger(__name__)
 
 CREDENTIALS_TIMEOUT_SECONDS = 10
-PUBLISH_TIMEOUT_SECONDS = 2
+PUBLISH_TIMEOUT_SECONDS = 1
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 

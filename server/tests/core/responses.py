@@ -1,0 +1,3 @@
+def read_error(response):
+    """Return the HTTP status and the error code of `response`."""
+    return response.status_code, response.json()["code"]
