@@ -7,4 +7,6 @@ urlpatterns = [
     path("watchlist", WatchlistView.as_view()),
     path("watchlist/<int:film_id>", WatchlistItemView.as_view()),
 ]
-websocket_urlpatterns = [path("ws/watchlist", WatchlistConsumer.as_asgi())]
+websocket_urlpatterns = [
+    path("ws/watchlist", WatchlistConsumer.as_asgi()),  # type: ignore[arg-type]
+]
