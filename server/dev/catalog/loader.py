@@ -10,9 +10,8 @@ CATALOG_DIRECTORY = Path(__file__).parent
 
 @cache
 def load_catalog() -> Catalog:
-    film_paths = sorted(CATALOG_DIRECTORY.glob("films/*.yaml"))
-    availability_path = CATALOG_DIRECTORY / "availability.yaml"
-    return Catalog(
-        films=tuple(film for path in film_paths for film in yaml.safe_load(path.read_bytes())),
-        availability_profiles=yaml.safe_load(availability_path.read_bytes()),
-    )
+    films = []
+    for path in sorted(CATALOG_DIRECTORY.glob("films/*.yaml")):
+        films += yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader)
+    profiles = yaml.safe_load((CATALOG_DIRECTORY / "availability.yaml").read_bytes())
+    return Catalog(films=tuple(films), availability_profiles=profiles)

@@ -4,6 +4,8 @@ from typing import Literal
 
 from pydantic import BaseModel
 
+from dev.catalog.text import split_words, stem_words
+
 OfferType = Literal["flatrate", "free", "ads", "rent", "buy"]
 Offers = dict[OfferType, list[str]]
 
@@ -17,7 +19,8 @@ class CatalogFilm(BaseModel, frozen=True, extra="forbid"):
     """One entry of a file in `films/`.
 
     Each tag field has a fixed grammatical role, because the recommender builds the phrase
-    "a {moods} {origins} {genre} about {themes}, with {features}, starring {actors}".
+    "a {moods} {origins} {genre} about {themes}, set {settings}, with {features},
+    starring {actors}". Within a field, the most characteristic tag comes first.
     """
 
     id: int
@@ -33,6 +36,7 @@ class CatalogFilm(BaseModel, frozen=True, extra="forbid"):
     genres: tuple[str, ...]
     moods: tuple[str, ...]
     themes: tuple[str, ...]
+    settings: tuple[str, ...] = ()
     features: tuple[str, ...] = ()
     actors: tuple[str, ...] = ()
     description: str
@@ -54,8 +58,18 @@ class CatalogFilm(BaseModel, frozen=True, extra="forbid"):
         return (self.title, self.original_title or self.title, *self.alternative_titles)
 
     @cached_property
-    def tags(self) -> tuple[str, ...]:
-        return self.origins + self.genres + self.moods + self.themes + self.features + self.actors
+    def tags(self) -> frozenset[str]:
+        details = self.settings + self.features + self.actors + (self.movement,)
+        return frozenset(self.origins + self.genres + self.moods + self.themes + details)
+
+    @property
+    def primary_tags(self) -> tuple[str, ...]:
+        return (self.origins[0], self.genres[0], self.moods[0], self.themes[0], *self.features[:1])
+
+    @cached_property
+    def text_stems(self) -> frozenset[str]:
+        text = " ".join([self.description, self.movement, *self.influences])
+        return frozenset(stem_words(split_words(text)))
 
 
 class Catalog(BaseModel, frozen=True):

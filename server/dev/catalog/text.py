@@ -1,8 +1,11 @@
 import re
 
+import Stemmer
 from anyascii import anyascii
 
 Words = tuple[str, ...]
+
+STEMMER = Stemmer.Stemmer("english")
 
 
 def transliterate_text(text: str) -> str:
@@ -14,5 +17,5 @@ def split_words(text: str) -> Words:
     return tuple(re.findall(r"[a-z0-9]+", transliterate_text(text).lower()))
 
 
-def normalize_text(text: str) -> str:
-    return " ".join(split_words(text))
+def stem_words(words: Words) -> Words:
+    return tuple(STEMMER.stemWords(words))

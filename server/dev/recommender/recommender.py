@@ -1,36 +1,71 @@
-from collections.abc import Sequence
-
-import bm25s
-import Stemmer
+import textwrap
+from collections.abc import Iterable, Sequence
 
 from dev.catalog.models import CatalogFilm
-from dev.catalog.text import split_words
-from dev.recommender.messages import Recommendation, RecommendationRequest
+from dev.recommender.messages import FilmReference, Recommendation, RecommendationRequest
+from dev.recommender.parser import parse_query
+from dev.recommender.prose import explain_result
+from dev.recommender.query import Query
+from dev.recommender.ranking import RankedFilm, Ranker
+from dev.recommender.vocabulary import Vocabulary
 
-STEMMER = Stemmer.Stemmer("english")
+MAX_CONNECTION_LENGTH = 300
 
 
 class Recommender:
+    """Answers a recommendation request by searching the sample catalog."""
+
     def __init__(self, films: Sequence[CatalogFilm]) -> None:
         self.films = films
-        self.index = bm25s.BM25()
-        documents = [split_words(" ".join(film.tags + film.directors)) for film in films]
-        self.index.index([STEMMER.stemWords(words) for words in documents], show_progress=False)
+        self.vocabulary = Vocabulary(films)
+        self.ranker = Ranker(films)
 
     def recommend_films(self, request: RecommendationRequest) -> list[Recommendation]:
-        scores = self.index.get_scores(STEMMER.stemWords(split_words(request.prompt)) or ["film"])
-        ranked = sorted(zip(scores, self.films, strict=True), key=lambda pair: -pair[0])
-        excluded_titles = {film.title for film in request.avoid + request.chosen}
-        films = [film for _, film in ranked if film.title not in excluded_titles]
+        query = parse_query(request.prompt, self.vocabulary, self.films)
+        results = self.filter_results(self.ranker.rank_films(query), request)
+        if not query.directors and not request.candidates:
+            results = deduplicate_directors(results, self.find_films(request.chosen))
         return [
-            Recommendation(
-                title=film.title,
-                year=film.year,
-                director=film.director_credit,
-                why_it_fits=film.description,
-                influences=film.influences,
-                movement=film.movement,
-                connection="One of the closest films to your request.",
-            )
-            for film in films[: request.count]
+            create_recommendation(result, query, card_index)
+            for card_index, result in enumerate(results[: request.count], len(request.chosen))
         ]
+
+    def filter_results(
+        self, results: list[RankedFilm], request: RecommendationRequest
+    ) -> list[RankedFilm]:
+        candidates = self.find_films(request.candidates) if request.candidates else self.films
+        excluded_films = self.find_films(request.avoid + request.chosen)
+        allowed_ids = {film.id for film in candidates} - {film.id for film in excluded_films}
+        return [result for result in results if result.film.id in allowed_ids]
+
+    def find_films(self, references: Iterable[FilmReference]) -> list[CatalogFilm]:
+        keys = {(reference.title, reference.year) for reference in references}
+        return [film for film in self.films if (film.title, film.year) in keys]
+
+
+def deduplicate_directors(
+    results: Iterable[RankedFilm], chosen_films: Iterable[CatalogFilm]
+) -> list[RankedFilm]:
+    """Keep each director's first result, and none by a director of `chosen_films`."""
+    seen_directors = {name for film in chosen_films for name in film.directors}
+    distinct_results = []
+    for result in results:
+        if seen_directors.isdisjoint(result.film.directors):
+            seen_directors.update(result.film.directors)
+            distinct_results.append(result)
+    return distinct_results
+
+
+def create_recommendation(result: RankedFilm, query: Query, card_index: int) -> Recommendation:
+    film = result.film
+    explanation = explain_result(result, query)
+    fit_sentence = explanation.fit_sentences[card_index % len(explanation.fit_sentences)]
+    return Recommendation(
+        title=film.title,
+        year=film.year,
+        director=film.director_credit,
+        why_it_fits=f"{film.description} {fit_sentence}",
+        influences=film.influences,
+        movement=film.movement,
+        connection=textwrap.shorten(explanation.connection, MAX_CONNECTION_LENGTH, placeholder="…"),
+    )

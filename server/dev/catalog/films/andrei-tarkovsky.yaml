@@ -30,7 +30,8 @@
   origins: [Soviet]
   genres: [period drama, drama, biopic]
   moods: [epic, slow, spiritual, philosophical, classic]
-  themes: [art, faith, the Middle Ages]
+  themes: [art, faith]
+  settings: [in the Middle Ages]
   features: [black-and-white photography, long takes, striking photography]
   description: >-
     An icon painter wanders a brutal fifteenth-century Russia and loses the will to paint. The
@@ -51,7 +52,8 @@
   origins: [Soviet]
   genres: [science-fiction film, drama]
   moods: [meditative, slow, philosophical, haunting, atmospheric, classic]
-  themes: [memory, space, grief, love]
+  themes: [memory, grief, love]
+  settings: [in space]
   features: [a literary source, long takes]
   description: >-
     A psychologist reaches a half-abandoned space station and finds someone from his past waiting

@@ -8,8 +8,9 @@
   origins: [American]
   genres: [neo-noir, drama, crime film]
   moods: [gritty, dark, disturbing]
-  themes: [loneliness, city life, New York, madness]
-  features: [a night-time setting, neon light, an antihero, an unreliable point of view, graphic violence]
+  themes: [loneliness, city life, madness]
+  settings: [in New York, largely after dark]
+  features: [a neon glow, an antihero, an unreliable point of view, graphic violence]
   actors: [Robert De Niro, Jodie Foster]
   description: >-
     A sleepless veteran drives a cab through steaming New York streets and writes down what he
@@ -29,8 +30,9 @@
   origins: [American]
   genres: [science-fiction film, neo-noir]
   moods: [atmospheric, dystopian, melancholy, philosophical, slow]
-  themes: [artificial intelligence, identity, city life, loneliness, Los Angeles]
-  features: [a cyberpunk setting, neon light, a night-time setting, plenty of rain, striking photography, a memorable soundtrack, an antagonist you can understand]
+  themes: [artificial intelligence, identity, city life, loneliness]
+  settings: [in Los Angeles, largely after dark]
+  features: [a cyberpunk look, a neon glow, plenty of rain, striking photography, a memorable soundtrack, an antagonist you can understand, graphic violence]
   actors: [Harrison Ford, Rutger Hauer]
   description: >-
     A weary detective hunts four artificial people who only want more life. The rain, the smoke and
@@ -50,7 +52,8 @@
   origins: [German, American]
   genres: [road movie, family drama, drama]
   moods: [melancholy, slow, quiet, moving, beautiful]
-  themes: [redemption, family, loneliness, the desert, fatherhood]
+  themes: [redemption, family, loneliness, fatherhood]
+  settings: [in the desert]
   features: [striking photography, sweeping landscapes, a memorable soundtrack]
   actors: [Harry Dean Stanton, Nastassja Kinski]
   description: >-
@@ -59,6 +62,29 @@
   influences: [Sam Shepard's Motel Chronicles, The Searchers (1956), Edward Hopper]
   movement: New German Cinema
   artwork: {scene: road, palette: canyon}
+  availability: arthouse
+
+- id: 57564
+  title: Rebels of the Neon God
+  original_title: 青少年哪吒
+  release_date: 1994-08-04
+  directors: [Tsai Ming-liang]
+  runtime: 106
+  rating: 7.348
+  vote_count: 164
+  origins: [Taiwanese]
+  genres: [drama, coming-of-age story]
+  moods: [melancholy, slow, quiet]
+  themes: [loneliness, city life, youth, video games]
+  settings: [largely after dark]
+  features: [a neon glow, plenty of rain, the energy of a first feature]
+  actors: [Lee Kang-sheng]
+  description: >-
+    A dropout trails two petty thieves through the arcades and night markets of Taipei. He may want
+    revenge, or he may only want to be noticed.
+  influences: [Rebel Without a Cause (1955), The 400 Blows (1959), The legend of Nezha]
+  movement: Taiwan's Second New Wave
+  artwork: {scene: fairground, palette: crimson}
   availability: arthouse
 
 - id: 153
@@ -71,8 +97,9 @@
   origins: [American]
   genres: [drama, romance, comedy]
   moods: [melancholy, quiet, dreamy, bittersweet, atmospheric]
-  themes: [loneliness, city life, Tokyo, friendship, travel]
-  features: [neon light, a night-time setting, a memorable soundtrack]
+  themes: [loneliness, city life, friendship, travel]
+  settings: [in Tokyo, largely after dark]
+  features: [a neon glow, a memorable soundtrack, a woman behind the camera]
   actors: [Bill Murray, Scarlett Johansson]
   description: >-
     A fading actor and a young newlywed cannot sleep in the same Tokyo hotel. They trade jet lag for
@@ -92,8 +119,9 @@
   origins: [American]
   genres: [thriller, neo-noir, crime film]
   moods: [tense, stylish]
-  themes: [hitmen, city life, Los Angeles, loneliness]
-  features: [a night-time setting, neon light, a memorable villain]
+  themes: [hitmen, city life, loneliness]
+  settings: [in Los Angeles, largely after dark]
+  features: [a neon glow, a memorable villain]
   actors: [Tom Cruise, Jamie Foxx]
   description: >-
     A careful cab driver picks up a fare with five stops to make before dawn. Early digital cameras
@@ -113,8 +141,9 @@
   origins: [French]
   genres: [drama, fantasy]
   moods: [psychedelic, disturbing, hypnotic, surreal]
-  themes: [mortality, drugs, Tokyo, city life, siblings]
-  features: [neon light, a night-time setting, long takes, graphic violence, a cult following]
+  themes: [mortality, drugs, city life, siblings]
+  settings: [in Tokyo, largely after dark]
+  features: [a neon glow, long takes, graphic violence, a cult following]
   description: >-
     A young dealer's spirit floats over Tokyo, through walls and memories, keeping watch on his
     sister. It is seen entirely through his eyes, strobes and all.
@@ -133,12 +162,13 @@
   origins: [American]
   genres: [neo-noir, crime film, thriller]
   moods: [stylish, atmospheric, violent, tense]
-  themes: [Los Angeles, loneliness, city life, cars]
-  features: [a memorable soundtrack, neon light, a night-time setting, an antihero, graphic violence, car chases, striking photography]
+  themes: [loneliness, city life, cars]
+  settings: [in Los Angeles, largely after dark]
+  features: [a memorable soundtrack, a neon glow, an antihero, graphic violence, car chases, striking photography]
   actors: [Ryan Gosling, Carey Mulligan]
   description: >-
     A stuntman who moonlights as a getaway driver gives his clients five minutes and almost no
-    words. Then he does a favour for the family next door.
+    words. Then he does a favor for the family next door.
   influences: [The Driver (1978), Le Samouraï (1967), Grimms' fairy tales]
   movement: Neon noir
   artwork: {scene: car, palette: neon}
@@ -175,8 +205,9 @@
   origins: [American]
   genres: [thriller, neo-noir, crime film, satire]
   moods: [dark, unsettling, tense]
-  themes: [journalism, ambition, city life, Los Angeles, loneliness]
-  features: [an antihero, a night-time setting, neon light, no easy comfort]
+  themes: [journalism, ambition, city life, loneliness]
+  settings: [in Los Angeles, largely after dark]
+  features: [an antihero, a neon glow, no easy comfort]
   actors: [Jake Gyllenhaal]
   description: >-
     A friendless hustler discovers that local news pays for footage of fresh crashes. He speaks

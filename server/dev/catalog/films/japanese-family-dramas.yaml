@@ -15,7 +15,7 @@
   description: >-
     A widowed professor decides that his contented daughter must marry. Ozu finds all the heartbreak
     he needs in a bicycle ride, a vase and a peeled apple.
-  influences: [Kazuo Hirotsu's novel Father and Daughter, Noh theatre]
+  influences: [Kazuo Hirotsu's novel Father and Daughter, Noh theater]
   movement: Shōshimin-eiga, the drama of ordinary people
   artwork: {scene: beach, palette: sepia}
   availability: classics
@@ -31,15 +31,39 @@
   origins: [Japanese]
   genres: [family drama, drama]
   moods: [quiet, slow, moving, sad, classic]
-  themes: [old age, family, parenthood, Tokyo]
+  themes: [old age, family, parenthood]
+  settings: [in Tokyo]
   features: [black-and-white photography]
   actors: [Setsuko Hara, Chishū Ryū]
   description: >-
-    An ageing couple visit their grown children, who are too busy for them. Nobody raises a voice,
+    An aging couple visit their grown children, who are too busy for them. Nobody raises a voice,
     and the still, low camera lets every small slight land.
   influences: [Make Way for Tomorrow (1937), Ernst Lubitsch, Naoya Shiga]
   movement: Shōshimin-eiga, the drama of ordinary people
   artwork: {scene: harbor, palette: dawn}
+  availability: classics
+
+- id: 46492
+  title: Sound of the Mountain
+  original_title: 山の音
+  alternative_titles: [The Thunder of the Mountain]
+  release_date: 1954-01-15
+  directors: [Mikio Naruse]
+  runtime: 96
+  rating: 7.4
+  vote_count: 72
+  origins: [Japanese]
+  genres: [family drama, drama]
+  moods: [quiet, slow, melancholy, classic]
+  themes: [marriage, family, old age]
+  features: [black-and-white photography, a literary source]
+  actors: [Setsuko Hara]
+  description: >-
+    An aging businessman sees how badly his son treats his wife, and becomes her only ally. Their
+    affection stays in glances and walks home.
+  influences: [Yasunari Kawabata's novel]
+  movement: Shōshimin-eiga, the drama of ordinary people
+  artwork: {scene: forest, palette: noir}
   availability: classics
 
 - id: 50759
@@ -54,7 +78,7 @@
   genres: [family drama, drama]
   moods: [bittersweet, quiet, slow, gentle, classic]
   themes: [old age, family, fatherhood, loneliness]
-  features: [an autumn setting]
+  settings: [in autumn]
   actors: [Chishū Ryū]
   description: >-
     Over sake with old schoolmates, a widower sees what keeping his daughter at home could cost her.
@@ -118,12 +142,13 @@
   origins: [Japanese]
   genres: [family drama, drama]
   moods: [sad, quiet, slow, realistic]
-  themes: [childhood, family, siblings, Tokyo]
+  themes: [childhood, family, siblings]
+  settings: [in Tokyo]
   features: [a true story behind it, no easy comfort]
   actors: [Yūya Yagira]
   description: >-
-    Four children keep house in a Tokyo flat after their mother leaves a note and some cash. Filmed
-    over a real year, they grow up in front of you.
+    Four children keep house in a Tokyo apartment after their mother leaves a note and some cash.
+    Filmed over a real year, they grow up in front of you.
   influences: [The 1988 Sugamo child abandonment case, Kes (1969)]
   movement: Japanese social realism
   artwork: {scene: staircase, palette: moss}
@@ -141,7 +166,7 @@
   genres: [family drama, drama]
   moods: [quiet, slow, gentle, bittersweet]
   themes: [grief, family, food, old age]
-  features: [a summer setting]
+  settings: [in summer]
   actors: [Hiroshi Abe, Kirin Kiki]
   description: >-
     One summer day, one family meal, and an old grief that surfaces only in the cooking and the
@@ -184,7 +209,8 @@
   origins: [Japanese]
   genres: [family drama, drama]
   moods: [unsettling, quiet, slow]
-  themes: [work, family, secrets, Tokyo]
+  themes: [work, family, secrets]
+  settings: [in Tokyo]
   features: [a sharp change of genre]
   actors: [Teruyuki Kagawa]
   description: >-
@@ -249,7 +275,8 @@
   origins: [Japanese]
   genres: [family drama, drama]
   moods: [tender, quiet, moving, sad, recent]
-  themes: [poverty, family, childhood, Tokyo]
+  themes: [poverty, family, childhood]
+  settings: [in Tokyo]
   features: [an ensemble cast]
   actors: [Sakura Andō, Lily Franky, Kirin Kiki]
   description: >-

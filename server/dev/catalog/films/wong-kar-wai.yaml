@@ -10,7 +10,8 @@
   genres: [drama, romance]
   moods: [sensual, melancholy, slow, atmospheric]
   themes: [longing, loneliness, youth]
-  features: [plenty of rain, a night-time setting]
+  settings: [largely after dark]
+  features: [plenty of rain]
   actors: [Leslie Cheung, Maggie Cheung]
   description: >-
     In humid 1960 Hong Kong, a playboy makes a ticket seller watch one minute pass with him. He
@@ -32,11 +33,12 @@
   genres: [romance, comedy]
   moods: [dreamy, playful, stylish, bittersweet]
   themes: [loneliness, city life, heartbreak, love]
-  features: [neon light, a night-time setting, a memorable soundtrack, interlocking stories]
+  settings: [largely after dark]
+  features: [a neon glow, a memorable soundtrack, interlocking stories]
   actors: [Tony Leung, Faye Wong, Takeshi Kaneshiro]
   description: >-
     Two jilted policemen haunt the same late-night snack bar. One collects expiring tins of
-    pineapple; the other fails to notice that someone is redecorating his flat.
+    pineapple; the other fails to notice that someone is redecorating his apartment.
   influences: [Jean-Luc Godard, Gloria (1980), Haruki Murakami]
   movement: Hong Kong Second Wave
   artwork: {scene: city, palette: midnight}
@@ -54,7 +56,8 @@
   genres: [crime film, romance, neo-noir]
   moods: [stylish, dreamy, melancholy]
   themes: [loneliness, city life, hitmen, longing]
-  features: [neon light, a night-time setting, striking photography]
+  settings: [largely after dark]
+  features: [a neon glow, striking photography]
   actors: [Takeshi Kaneshiro, Leon Lai]
   description: >-
     A hitman, the partner he barely meets and a mute who reopens other people's shops after hours
@@ -76,7 +79,8 @@
   genres: [romance, drama]
   moods: [melancholy, sensual, stylish, queer]
   themes: [heartbreak, loneliness, exile, love]
-  features: [striking photography, a night-time setting, a memorable soundtrack]
+  settings: [largely after dark]
+  features: [striking photography, a memorable soundtrack]
   actors: [Tony Leung, Leslie Cheung]
   description: >-
     Two men from Hong Kong run out of money in Buenos Aires and keep agreeing to start over. They
@@ -101,7 +105,7 @@
   features: [striking photography, a memorable soundtrack, plenty of rain]
   actors: [Tony Leung, Maggie Cheung]
   description: >-
-    Two neighbours realise that their spouses are having an affair, and resolve not to be like them.
+    Two neighbors realize that their spouses are having an affair, and resolve not to be like them.
     Every trip to the noodle stall becomes a slow waltz.
   influences: [Liu Yichang's novella Intersection, Vertigo (1958), Michelangelo Antonioni]
   movement: Hong Kong Second Wave
@@ -119,7 +123,8 @@
   genres: [romance, science-fiction film]
   moods: [sensual, melancholy, dreamy, beautiful]
   themes: [memory, writers, heartbreak, loneliness]
-  features: [striking photography, an unconventional structure, neon light, a Christmas setting]
+  settings: [around Christmas]
+  features: [striking photography, an unconventional structure, a neon glow]
   actors: [Tony Leung, Zhang Ziyi]
   description: >-
     A writer in a cheap hotel turns his affairs into a story about a train to a place where nothing

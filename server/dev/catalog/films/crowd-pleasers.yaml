@@ -1,0 +1,190 @@
+- id: 3034
+  title: Young Frankenstein
+  release_date: 1974-12-15
+  directors: [Mel Brooks]
+  runtime: 106
+  rating: 7.855
+  vote_count: 3553
+  origins: [American]
+  genres: [comedy, horror film]
+  moods: [hilarious, silly, classic]
+  themes: [monsters, science]
+  features: [black-and-white photography, a cult following]
+  actors: [Gene Wilder]
+  description: >-
+    A respectable surgeon inherits his grandfather's castle and swears that he will not touch the
+    laboratory. It is lovingly shot with the original 1931 equipment.
+  influences: [Frankenstein (1931), Son of Frankenstein (1939)]
+  movement: The spoof
+  artwork: {scene: castle, palette: moss}
+  availability: independent
+
+- id: 620
+  title: Ghostbusters
+  release_date: 1984-06-08
+  directors: [Ivan Reitman]
+  runtime: 105
+  rating: 7.497
+  vote_count: 10220
+  origins: [American]
+  genres: [comedy, fantasy, horror film]
+  moods: [fun, funny, nostalgic, supernatural]
+  themes: [ghosts, friendship]
+  settings: [in New York]
+  features: [sharp dialogue]
+  actors: [Bill Murray, Sigourney Weaver, Dan Aykroyd]
+  description: >-
+    Three fired academics go into business as exterminators of the dead. They treat the apocalypse
+    as a billing opportunity.
+  influences: [Dan Aykroyd's spiritualist family, The Ghost Breakers (1940)]
+  movement: The Saturday Night Live school
+  artwork: {scene: rooftops, palette: lagoon}
+  availability: studio
+
+- id: 4011
+  title: Beetlejuice
+  release_date: 1988-03-30
+  directors: [Tim Burton]
+  runtime: 92
+  rating: 7.4
+  vote_count: 8898
+  origins: [American]
+  genres: [comedy, fantasy, horror film]
+  moods: [quirky, imaginative, funny, supernatural]
+  themes: [ghosts, mortality, outsiders]
+  features: [a cult following, a short running time]
+  actors: [Michael Keaton, Winona Ryder, Geena Davis]
+  description: >-
+    A nice dead couple cannot scare the new owners out of their house, so they hire a freelancer.
+    The afterlife has a waiting room and a badly written handbook.
+  influences: [German Expressionism, 1950s B movies]
+  movement: Pop Gothic
+  artwork: {scene: house, palette: neon}
+  availability: studio
+
+- id: 10377
+  title: My Cousin Vinny
+  release_date: 1992-03-13
+  directors: [Jonathan Lynn]
+  runtime: 119
+  rating: 7.5
+  vote_count: 2040
+  origins: [American]
+  genres: [comedy, courtroom drama, drama]
+  moods: [funny, feel-good, witty]
+  themes: [justice, underdogs, small-town life]
+  features: [sharp dialogue]
+  actors: [Joe Pesci, Marisa Tomei]
+  description: >-
+    Two students charged with murder in Alabama are defended by a Brooklyn cousin who has never
+    tried a case. The verdict turns on grits and tire marks.
+  influences: [Dale Launer's road trip through the American South]
+  movement: Fish-out-of-water comedy
+  artwork: {scene: car, palette: meadow}
+  availability: independent
+
+- id: 9603
+  title: Clueless
+  release_date: 1995-07-19
+  directors: [Amy Heckerling]
+  runtime: 97
+  rating: 7.23
+  vote_count: 5023
+  origins: [American]
+  genres: [romantic comedy, comedy, romance, coming-of-age story]
+  moods: [witty, feel-good, colorful]
+  themes: [teenagers, school, fashion]
+  settings: [in Los Angeles]
+  features: [a strong female lead, sharp dialogue, a woman behind the camera]
+  actors: [Alicia Silverstone, Paul Rudd]
+  description: >-
+    A Beverly Hills sixteen-year-old renegotiates her grades and pairs off her teachers. She can
+    read every heart in school except her own.
+  influences: [Jane Austen's Emma, Gentlemen Prefer Blondes]
+  movement: The 1990s teen film
+  artwork: {scene: car, palette: candy}
+  availability: studio
+
+- id: 509
+  title: Notting Hill
+  release_date: 1999-05-21
+  directors: [Roger Michell]
+  runtime: 124
+  rating: 7.258
+  vote_count: 7032
+  origins: [British]
+  genres: [romantic comedy, comedy, romance]
+  moods: [charming, cozy, romantic, feel-good]
+  themes: [fame, love]
+  settings: [in London]
+  actors: [Julia Roberts, Hugh Grant]
+  description: >-
+    The world's most famous actress walks into a failing travel bookshop. To see her again, its
+    owner has to pose as a critic from Horse & Hound.
+  influences: [Roman Holiday (1953), Four Weddings and a Funeral (1994)]
+  movement: British romantic comedy
+  artwork: {scene: cafe, palette: meadow}
+  availability: independent
+
+- id: 12
+  title: Finding Nemo
+  release_date: 2003-05-30
+  directors: [Andrew Stanton]
+  runtime: 100
+  rating: 7.824
+  vote_count: 21321
+  origins: [American]
+  genres: [animated film, family film, adventure]
+  moods: [warm, funny, colorful]
+  themes: [the sea, fatherhood, animals, anxiety]
+  description: >-
+    An anxious clownfish crosses the ocean to find his son, who is in a dentist's aquarium. His only
+    help cannot remember who he is.
+  influences: [Bambi (1942), The Great Barrier Reef]
+  movement: Pixar
+  artwork: {scene: ocean, palette: lagoon}
+  availability: family
+
+- id: 673
+  title: Harry Potter and the Prisoner of Azkaban
+  alternative_titles: [Harry Potter]
+  release_date: 2004-05-31
+  directors: [Alfonso Cuarón]
+  runtime: 141
+  rating: 8.015
+  vote_count: 24096
+  origins: [British, American]
+  genres: [fantasy, family film, adventure]
+  moods: [magical, atmospheric, cozy]
+  themes: [magic, school, friendship, growing up]
+  settings: [in autumn]
+  features: [a literary source]
+  actors: [Daniel Radcliffe, Emma Watson, Gary Oldman]
+  description: >-
+    An escaped convict is heading for Hogwarts, and the guards sent to stop him are worse. This is
+    the one where the shirts come untucked and the weather turns.
+  influences: [J. K. Rowling's novel, The 400 Blows (1959)]
+  movement: The fantasy franchise
+  artwork: {scene: castle, palette: midnight}
+  availability: family
+
+- id: 346698
+  title: Barbie
+  release_date: 2023-07-19
+  directors: [Greta Gerwig]
+  runtime: 114
+  rating: 6.902
+  vote_count: 11924
+  origins: [American]
+  genres: [comedy, fantasy, satire]
+  moods: [colorful, fun, funny, recent]
+  themes: [identity, being human, toys, other worlds]
+  features: [a strong female lead, a memorable soundtrack, a woman behind the camera]
+  actors: [Margot Robbie, Ryan Gosling]
+  description: >-
+    In the middle of a perfect dance party, a doll asks if anyone ever thinks about dying. Ken
+    follows her to the real world and discovers horses.
+  influences: [The Wizard of Oz (1939), The Umbrellas of Cherbourg (1964), The Truman Show (1998)]
+  movement: Pop feminism
+  artwork: {scene: beach, palette: candy}
+  availability: studio

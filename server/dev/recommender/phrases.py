@@ -1,0 +1,72 @@
+"""Builds English noun phrases from a film's tags."""
+
+from collections.abc import Sequence
+
+from dev.catalog.models import CatalogFilm
+
+MAX_TAGS_PER_FIELD = 2
+REDUNDANT_TAGS_BY_GENRE = {
+    "black comedy": {"dark", "funny"},
+    "comedy": {"funny"},
+    "coming-of-age story": {"growing up"},
+    "family drama": {"family"},
+    "family film": {"family"},
+    "gangster film": {"gangs"},
+    "martial-arts film": {"kung fu"},
+    "musical": {"music"},
+    "romance": {"romantic", "love"},
+    "romantic comedy": {"romantic", "love", "funny"},
+    "spy film": {"espionage"},
+    "superhero film": {"superpowers"},
+}
+
+
+def describe_film(film: CatalogFilm, requested_tags: Sequence[str]) -> str:
+    """Describe `film` by the requested tags that it has, adding a genre, mood and theme."""
+    genre = select_tags(film.genres, [*requested_tags, *film.genres])[0]
+    tags = [genre, *remove_redundant_tags(requested_tags, genre)]
+    for field_tags in (film.moods, film.themes):
+        if not select_tags(field_tags, tags):
+            tags += remove_redundant_tags(field_tags, genre)[:1]
+    return build_noun_phrase(film, tags)
+
+
+def describe_similarity(film: CatalogFilm, other_film: CatalogFilm) -> str:
+    """Return a phrase that is true of both films."""
+    tags = film.genres + film.moods + film.themes + film.settings[:1] + film.features[:1]
+    return build_noun_phrase(film, [tag for tag in tags if tag in other_film.tags])
+
+
+def build_noun_phrase(film: CatalogFilm, tags: Sequence[str]) -> str:
+    """Return a phrase without an article, built from those of `tags` that `film` has."""
+    genre = next(iter(select_tags(film.genres, tags)), "film")
+    tags = remove_redundant_tags(tags, genre)
+    moods = ", ".join(select_tags(film.moods, tags))
+    phrase = " ".join([moods, *select_tags(film.origins, tags)[:1], genre]).strip()
+    if themes := select_tags(film.themes, tags):
+        phrase += f" about {join_phrases(themes)}"
+    if settings := select_tags(film.settings, tags):
+        phrase += f", set {', '.join(settings)}"
+    if features := select_tags(film.features, tags):
+        phrase += f", with {join_phrases(features)}"
+    if actors := select_tags(film.actors, tags):
+        phrase += f", starring {join_phrases(actors)}"
+    return phrase
+
+
+def select_tags(field_tags: Sequence[str], tags: Sequence[str]) -> list[str]:
+    return [tag for tag in dict.fromkeys(tags) if tag in field_tags][:MAX_TAGS_PER_FIELD]
+
+
+def remove_redundant_tags(tags: Sequence[str], genre: str) -> list[str]:
+    return [tag for tag in tags if tag not in REDUNDANT_TAGS_BY_GENRE.get(genre, ())]
+
+
+def join_phrases(phrases: Sequence[str], conjunction: str = "and") -> str:
+    if len(phrases) == 1:
+        return phrases[0]
+    return f"{', '.join(phrases[:-1])} {conjunction} {phrases[-1]}"
+
+
+def add_article(phrase: str) -> str:
+    return f"an {phrase}" if phrase[0].lower() in "aeiou" else f"a {phrase}"

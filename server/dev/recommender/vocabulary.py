@@ -1,0 +1,123 @@
+"""Lookup tables from the phrases of a prompt to catalog tags, directors and titles."""
+
+from collections import Counter, defaultdict
+from collections.abc import Sequence
+from itertools import dropwhile
+from pathlib import Path
+from typing import TypeVar
+
+import yaml
+from rapidfuzz import process
+from rapidfuzz.distance import DamerauLevenshtein
+
+from dev.catalog.models import CatalogFilm
+from dev.catalog.text import Words, split_words, stem_words
+
+Value = TypeVar("Value")
+
+DATA_DIRECTORY = Path(__file__).parent
+STOP_WORDS = frozenset((DATA_DIRECTORY / "stop_words.txt").read_text().split())
+TAG_PREFIX_WORDS = {"a", "an", "the", "in", "on", "around"}
+# The stem of such a word has another meaning: "touching" and "touch", "playful" and "play".
+DERIVATIONAL_SUFFIXES = ("ing", "ed", "ful", "less", "al", "ive", "ly")
+MIN_DISTINCTIVE_SURNAME_LENGTH = 6
+MIN_FUZZY_KEY_LENGTH = 7
+MAX_EDIT_DISTANCE = 1
+MAX_AMBIGUOUS_TITLE_WORD_COUNT = 2
+
+
+class Vocabulary:
+    def __init__(self, films: Sequence[CatalogFilm]) -> None:
+        self.tags_by_phrase = index_tags(films)
+        self.tags_by_stems = {
+            stem_words(phrase): tags
+            for phrase, tags in self.tags_by_phrase.items()
+            if len(phrase) > 1 or not phrase[0].endswith(DERIVATIONAL_SUFFIXES)
+        }
+        self.directors_by_name = index_directors(films)
+        self.films_by_title = index_titles(films)
+        phrases = [*self.tags_by_phrase, *(split_words(film.description) for film in films)]
+        self.common_stems = {stem for phrase in phrases for stem in stem_words(phrase)}
+
+    def find_tags(self, phrase: Words) -> tuple[str, ...]:
+        # Exact phrases come first because stems collide: "anime", "animals"; "musical", "music".
+        if phrase in self.tags_by_phrase:
+            return self.tags_by_phrase[phrase]
+        if STOP_WORDS.issuperset(phrase):
+            return ()
+        return self.tags_by_stems.get(stem_words(phrase), ())
+
+    def find_director(self, phrase: Words) -> str | None:
+        """Return the director that `phrase` names, tolerating a misspelled long surname."""
+        name = "".join(phrase)
+        if name in self.directors_by_name:
+            return self.directors_by_name[name]
+        return self.find_fuzzy_match(phrase, self.directors_by_name) if len(phrase) == 1 else None
+
+    def find_film(self, phrase: Words) -> CatalogFilm | None:
+        return self.films_by_title.get("".join(phrase))
+
+    def find_misspelled_film(self, phrase: Words) -> CatalogFilm | None:
+        return self.find_fuzzy_match(phrase, self.films_by_title)
+
+    def find_fuzzy_match(self, phrase: Words, values_by_key: dict[str, Value]) -> Value | None:
+        key = "".join(phrase)
+        if len(key) < MIN_FUZZY_KEY_LENGTH or self.is_common_phrase(phrase):
+            return None
+        match = process.extractOne(
+            key,
+            list(values_by_key),
+            scorer=DamerauLevenshtein.distance,
+            score_cutoff=MAX_EDIT_DISTANCE,
+        )
+        return values_by_key[match[0]] if match else None
+
+    def is_common_phrase(self, phrase: Words) -> bool:
+        """Return whether `phrase` is also ordinary English, as "up" and "about time" are."""
+        stems = stem_words(tuple(word for word in phrase if word not in STOP_WORDS))
+        return len(stems) <= MAX_AMBIGUOUS_TITLE_WORD_COUNT and self.common_stems.issuperset(stems)
+
+
+def load_synonyms() -> dict[str, list[str]]:
+    """Return the phrases that request each tag, in addition to the tag's own wording."""
+    return {
+        tag: phrases.split(",")
+        for path in sorted(DATA_DIRECTORY.glob("synonyms/*.yaml"))
+        for tag, phrases in yaml.safe_load(path.read_bytes()).items()
+    }
+
+
+def index_tags(films: Sequence[CatalogFilm]) -> dict[Words, tuple[str, ...]]:
+    tags_by_phrase = defaultdict(set)
+    synonyms = load_synonyms()
+    # A movement is a phrase only if it has synonyms: "Nordic horror" must stay two criteria.
+    tags = set(synonyms).union(*(film.tags - {film.movement} for film in films))
+    for tag in sorted(tags):
+        own_phrase = tuple(dropwhile(lambda word: word in TAG_PREFIX_WORDS, split_words(tag)))
+        tags_by_phrase[own_phrase].add(tag)
+        for synonym in synonyms.get(tag, []):
+            tags_by_phrase[split_words(synonym)].add(tag)
+    return {phrase: tuple(sorted(tags)) for phrase, tags in tags_by_phrase.items()}
+
+
+def index_directors(films: Sequence[CatalogFilm]) -> dict[str, str]:
+    """Map names without spaces to directors. A shared surname maps to the most prolific one."""
+    film_counts = Counter(name for film in films for name in film.directors if " " in name)
+    directors_by_name: dict[str, str] = {}
+    for director, film_count in film_counts.most_common():
+        directors_by_name["".join(split_words(director))] = director
+        for short_form in (director.split()[-1], director.split(maxsplit=1)[1]):
+            surname = "".join(split_words(short_form))
+            if film_count > 1 or len(surname) >= MIN_DISTINCTIVE_SURNAME_LENGTH:
+                directors_by_name.setdefault(surname, director)
+    return directors_by_name
+
+
+def index_titles(films: Sequence[CatalogFilm]) -> dict[str, CatalogFilm]:
+    """Map titles without spaces, with and without a leading "the", to films."""
+    films_by_title = {}
+    for film in films:
+        for title in film.titles:
+            key = "".join(split_words(title.removeprefix("The ")))
+            films_by_title[key] = films_by_title[f"the{key}"] = film
+    return films_by_title
