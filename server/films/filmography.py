@@ -7,7 +7,8 @@ from itertools import chain
 from django.utils import timezone
 
 from films.database import FilmDatabase, FilmSummary, Person
-from films.names import is_same_director, split_directors
+from films.matching import is_person_in_credit
+from films.names import split_directors
 
 MAX_CO_DIRECTOR_COUNT = 2
 MAX_NAMESAKE_COUNT = 3
@@ -15,9 +16,12 @@ MAX_NAMESAKE_COUNT = 3
 
 async def fetch_filmography(database: FilmDatabase, director: str) -> list[FilmSummary]:
     """Return the released films that credit `director` as Director, most voted first."""
-    films = await fetch_credits(database, await find_directors(database, director))
+    names = split_directors(director)[:MAX_CO_DIRECTOR_COUNT]
+    films_per_name = await asyncio.gather(
+        *(_fetch_most_voted_credits(database, name) for name in names)
+    )
     today = timezone.now().date()
-    released_films = [film for film in films if film.release_date <= today]
+    released_films = [film for film in _merge_films(films_per_name) if film.release_date <= today]
     return sorted(released_films, key=lambda film: film.vote_count, reverse=True)
 
 
@@ -30,18 +34,41 @@ async def find_directors(database: FilmDatabase, credit: str) -> list[Person]:
 
 async def fetch_credits(database: FilmDatabase, people: Iterable[Person]) -> list[FilmSummary]:
     """Return each film that one of `people` directed, once."""
-    films_per_person = await asyncio.gather(
-        *(database.fetch_directed_films(person.person_id) for person in people)
-    )
-    return list({film.film_id: film for film in chain.from_iterable(films_per_person)}.values())
-
-
-def is_person_in_credit(person: Person, credit: str) -> bool:
-    return is_same_director(credit, person.name) or is_same_director(credit, person.original_name)
+    return _merge_films(await _fetch_credits_per_person(database, people))
 
 
 async def _find_people(database: FilmDatabase, name: str) -> list[Person]:
-    people = await database.search_people(name)
-    namesakes = [person for person in people if is_person_in_credit(person, name)]
-    # If no result has this name, the search has matched an alias, which the results do not show.
-    return namesakes[:MAX_NAMESAKE_COUNT] or people[:1]
+    if people := await database.search_people(name):
+        # If no result has this name, the search matched an alias, which results do not show.
+        return _select_namesakes(people, name) or people[:1]
+    words = name.split()
+    if len(words) == 1:
+        return []
+    # One respelled or shortened word makes the search miss, but the other word may still match.
+    first_word_hits, last_word_hits = await asyncio.gather(
+        database.search_people(words[0]), database.search_people(words[-1])
+    )
+    return _select_namesakes(list(dict.fromkeys([*last_word_hits, *first_word_hits])), name)
+
+
+async def _fetch_most_voted_credits(database: FilmDatabase, name: str) -> list[FilmSummary]:
+    """Return the films of the best-known person called `name`."""
+    films_per_person = await _fetch_credits_per_person(database, await _find_people(database, name))
+    filmographies = [films for films in films_per_person if films]
+    return max(filmographies, key=lambda films: sum(film.vote_count for film in films), default=[])
+
+
+async def _fetch_credits_per_person(
+    database: FilmDatabase, people: Iterable[Person]
+) -> list[list[FilmSummary]]:
+    return await asyncio.gather(
+        *(database.fetch_directed_films(person.person_id) for person in people)
+    )
+
+
+def _select_namesakes(people: list[Person], name: str) -> list[Person]:
+    return [person for person in people if is_person_in_credit(person, name)][:MAX_NAMESAKE_COUNT]
+
+
+def _merge_films(film_lists: Iterable[list[FilmSummary]]) -> list[FilmSummary]:
+    return list({film.film_id: film for film in chain.from_iterable(film_lists)}.values())

@@ -17,6 +17,25 @@ MIN_INFLECTED_SURNAME_LENGTH = 7
 GENERATION_SUFFIXES = frozenset({"jr", "sr", "ii", "iii"})
 NAME_SEPARATOR = re.compile(r"[&/;]|,(?!\s*[js]r\b)|\sand\s", re.IGNORECASE)
 FAMILY_NOTATION = re.compile(r"^the (\w+)s$|^the\b|\b(?:brothers|sisters|bros)\b", re.IGNORECASE)
+JOINED_INITIALS = re.compile(r"^([A-Z])([B-DF-HJ-NP-TV-Z])\b")
+HYPHEN = re.compile("[-\u2010\u2011]")
+# Only the English short forms that are not a prefix of the full name.
+FULL_NAMES_BY_NICKNAME = {
+    "andy": "andrew",
+    "bill": "william",
+    "bob": "robert",
+    "dave": "david",
+    "eddie": "edward",
+    "jim": "james",
+    "joe": "joseph",
+    "larry": "lawrence",
+    "mike": "michael",
+    "nick": "nicholas",
+    "rick": "richard",
+    "steve": "stephen",
+    "tom": "thomas",
+    "tony": "anthony",
+}
 COMMON_WORDS = frozenset(Path(__file__).with_name("common_words.txt").read_text().split())
 
 
@@ -45,47 +64,66 @@ def is_name_in_text(name: str, text: str) -> bool:
     A surname that is also a common word ("Long", "Story") counts only within the full name.
     """
     text_words = _collect_text_words(text)
-    return any(
-        any(text_words.issuperset(words) for words in _list_word_forms(person) if len(words) > 1)
-        or any(_has_surname(text_words, surname) for surname in _list_possible_surnames(person))
-        for person in split_directors(name)
-    )
+    return any(_has_name(text_words, person_name) for person_name in split_directors(name))
 
 
 def _is_same_person(first: str, second: str) -> bool:
     if ("jr" in split_words(first)) != ("jr" in split_words(second)):
         return False
-    form_pairs = product(_list_word_forms(first), _list_word_forms(second))
-    return any(_is_same_name(*sorted(forms, key=len)) for forms in form_pairs)
-
-
-def _list_word_forms(name: str) -> list[list[str]]:
-    """Return the words of `name` with hyphenated words joined, then with them split."""
-    forms = [
-        [word for word in split_words(spelling) if word not in GENERATION_SUFFIXES]
-        for spelling in (transliterate_text(name).replace("-", ""), name)
-    ]
-    return [words for words in forms if words]
-
-
-def _is_same_name(shorter: list[str], longer: list[str]) -> bool:
-    if "".join(shorter) == "".join(longer):
-        return True
-    if len(shorter) == 1:
-        return len(shorter[0]) > 1 and shorter[0] in (longer[0], longer[-1])
-    # A rotation moves the surname to the other end and keeps the order of the given names.
-    rotations = (shorter[index:] + shorter[:index] for index in range(len(shorter)))
-    return _is_abbreviation(shorter, longer) or any(
-        _is_subsequence(rotation, longer) for rotation in rotations
+    shorter, longer = sorted([_list_words(first), _list_words(second)], key=len)
+    if not shorter:
+        return False
+    first_parts, second_parts = _list_parts(first), _list_parts(second)
+    return (
+        _is_respelling(shorter, longer)
+        or _is_respelling(first_parts, second_parts)
+        or _is_partial_name(shorter, longer)
+        or _is_abbreviation(shorter, longer)
     )
+
+
+def _list_parts(name: str) -> list[str]:
+    """Split `name` at hyphens too: "Wong Kar-wai" has three parts."""
+    parts = split_words(JOINED_INITIALS.sub(r"\1 \2", name))
+    return [part for part in parts if part not in GENERATION_SUFFIXES]
+
+
+def _list_words(name: str) -> list[str]:
+    """Split `name` without splitting at hyphens: "Wong Kar-wai" has two words."""
+    return _list_parts(HYPHEN.sub("", name))
+
+
+def _list_name_orders(words: list[str]) -> list[list[str]]:
+    """Return the rotations of `words`, which move the surname but keep the given names in order."""
+    return [words[index:] + words[:index] for index in range(len(words))]
+
+
+def _is_respelling(first: list[str], second: list[str]) -> bool:
+    """Return whether the names differ only in order, spacing or romanization."""
+    return any(
+        "".join(words) == "".join(second)
+        or (len(words) == len(second) and all(map(_is_similar_word, words, second)))
+        for words in _list_name_orders(first)
+    )
+
+
+def _is_partial_name(shorter: list[str], longer: list[str]) -> bool:
+    """Return whether `shorter` is `longer` with words omitted, and more than initials."""
+    if all(len(word) == 1 for word in shorter):
+        return False
+    return any(_is_subsequence(words, longer) for words in _list_name_orders(shorter))
 
 
 def _is_abbreviation(first: list[str], second: list[str]) -> bool:
-    """Return whether the surnames agree and each given name starts its counterpart."""
+    """Return whether the surnames agree and the given names are initials or short forms."""
     return _is_same_word(first[-1], second[-1]) and all(
-        first_word.startswith(second_word) or second_word.startswith(first_word)
-        for first_word, second_word in zip(first[:-1], second[:-1], strict=False)
+        map(_is_short_form, first[:-1], second[:-1])
     )
+
+
+def _is_short_form(first: str, second: str) -> bool:
+    shorter, longer = sorted([first, second], key=len)
+    return longer.startswith(shorter) or FULL_NAMES_BY_NICKNAME.get(shorter) == longer
 
 
 def _is_subsequence(shorter: list[str], longer: list[str]) -> bool:
@@ -95,10 +133,15 @@ def _is_subsequence(shorter: list[str], longer: list[str]) -> bool:
 
 
 def _is_same_word(first: str, second: str) -> bool:
+    return normalize_romanization(first) == normalize_romanization(second)
+
+
+def _is_similar_word(first: str, second: str) -> bool:
     first, second = normalize_romanization(first), normalize_romanization(second)
     if min(len(first), len(second)) < MIN_FUZZY_WORD_LENGTH:
         return first == second
-    return fuzz.ratio(first, second) >= MIN_WORD_SIMILARITY
+    # A longer ending makes another name ("Stevens" and "Stevenson").
+    return abs(len(first) - len(second)) <= 1 and fuzz.ratio(first, second) >= MIN_WORD_SIMILARITY
 
 
 # One text is compared with the director of every watched film.
@@ -111,13 +154,13 @@ def _collect_text_words(text: str) -> frozenset[str]:
     return frozenset({*words, *map(normalize_romanization, long_words)})
 
 
-def _list_possible_surnames(name: str) -> list[str]:
-    """Return the last word, and also the first if the last is hyphenated ("Bong Joon-ho")."""
-    forms = _list_word_forms(name)
-    if not forms:
-        return []
-    words = forms[0]
-    return [words[0], words[-1]] if "-" in name.rsplit(maxsplit=1)[-1] else [words[-1]]
+def _has_name(text_words: frozenset[str], name: str) -> bool:
+    parts, words = _list_parts(name), _list_words(name)
+    if len(parts) > 1 and text_words.issuperset(parts):
+        return True
+    # A hyphenated last word can be a given name that follows the surname ("Bong Joon-ho").
+    surnames = words[:1] + words[-1:] if HYPHEN.search(name.rpartition(" ")[2]) else words[-1:]
+    return any(_has_surname(text_words, surname) for surname in surnames)
 
 
 def _has_surname(text_words: frozenset[str], surname: str) -> bool:
@@ -127,5 +170,5 @@ def _has_surname(text_words: frozenset[str], surname: str) -> bool:
     if len(normalized_surname) < MIN_INFLECTED_SURNAME_LENGTH:
         return surname in text_words
     # The stem also starts inflected forms, such as "Tarkovskogo" and "Hitchcockian".
-    stem = normalized_surname.removesuffix("i")
+    stem = re.sub("ski$", "sk", normalized_surname)
     return any(word.startswith(stem) for word in text_words)

@@ -46,14 +46,14 @@ class TmdbClient:
         self._http_client = http_client
 
     async def search_films(self, title: str, year: int | None = None) -> list[FilmSummary]:
-        parameters = {"query": title[:MAX_QUERY_LENGTH]}
+        parameters = {"query": _prepare_query(title)}
         if year is not None:
             parameters["year"] = str(year)
         response = await _send_request(self._http_client, "search/movie", parameters)
         return _parse_body(response, MovieSearchResponse).list_films()
 
     async def search_people(self, name: str) -> list[Person]:
-        parameters = {"query": name[:MAX_QUERY_LENGTH]}
+        parameters = {"query": _prepare_query(name)}
         response = await _send_request(self._http_client, "search/person", parameters)
         return _parse_body(response, PersonSearchResponse).list_people()
 
@@ -94,6 +94,11 @@ async def download_image(size: str, file_name: str) -> bytes | None:
     if not response.headers.get("Content-Type", "").startswith("image/"):
         raise FilmDatabaseError("TMDB's image response has no image Content-Type.")
     return response.content
+
+
+def _prepare_query(text: str) -> str:
+    """Shorten `text` and remove lone surrogates, which a URL cannot encode."""
+    return text[:MAX_QUERY_LENGTH].encode(errors="ignore").decode()
 
 
 # The errors below omit their causes, which can quote a query derived from the user's prompt.

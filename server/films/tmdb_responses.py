@@ -9,6 +9,7 @@ from films.database import FilmDetails, FilmSummary, Offers, Person
 from films.providers import list_services
 
 DIRECTOR_JOB = "Director"
+DIRECTING_DEPARTMENT = "Directing"
 
 # TMDB writes an unknown value as "", 0 or null, depending on the field.
 EmptyAsNone = BeforeValidator(lambda value: value or None)
@@ -30,6 +31,7 @@ class PersonRow(BaseModel):
     id: int
     name: str
     original_name: str | None = None
+    known_for_department: str | None = None
 
     def build_person(self) -> Person:
         return Person(self.id, self.name, self.original_name or self.name)
@@ -84,7 +86,11 @@ class PersonSearchResponse(BaseModel):
     results: list[PersonRow]
 
     def list_people(self) -> list[Person]:
-        return [row.build_person() for row in self.results]
+        """Return directors before their namesakes in other departments."""
+        rows = sorted(
+            self.results, key=lambda row: row.known_for_department != DIRECTING_DEPARTMENT
+        )
+        return [row.build_person() for row in rows]
 
 
 class MovieCreditsResponse(BaseModel):

@@ -1,0 +1,172 @@
+import pytest
+
+from films.database import FilmDatabaseError
+from films.mentions import FilmMention
+from films.resolver import resolve_mention
+from tests.films.fakes import PAGE_SIZE
+
+
+async def resolve_film(database, title, year, director):
+    return await resolve_mention(database, FilmMention(title, year, director))
+
+
+@pytest.fixture
+def tokyo_story(database):
+    return database.add_film(
+        title="Tokyo Story",
+        year=1953,
+        directors=["Yasujirō Ozu"],
+        original_title="東京物語",
+        alternative_titles=("Voyage à Tokyo",),
+    )
+
+
+@pytest.mark.parametrize("title", ["Tokyo Story", "東京物語", "Voyage à Tokyo"])
+async def test_any_title_of_a_film_resolves_in_two_requests(database, tokyo_story, title):
+    assert await resolve_film(database, title, 1953, "Yasujiro Ozu") == tokyo_story
+    assert database.request_count == 2
+
+
+async def test_same_title_of_another_year_is_skipped(database):
+    database.add_film(title="Paprika", year=1991, directors=["Tinto Brass"])
+    film = database.add_film(title="Paprika", year=2006, directors=["Satoshi Kon"])
+
+    assert await resolve_film(database, "Paprika", 2006, "Satoshi Kon") == film
+
+
+async def test_same_title_and_year_by_another_director_is_skipped(database):
+    database.add_film(title="Moonlight", year=2016, directors=["Other Director"])
+    film = database.add_film(title="Moonlight", year=2016, directors=["Barry Jenkins"])
+
+    assert await resolve_film(database, "Moonlight", 2016, "Barry Jenkins") == film
+
+
+@pytest.mark.parametrize("year", [2020, 2022])
+async def test_year_may_differ_by_one(database, year):
+    film = database.add_film(title="Nomadland", year=2021, directors=["Chloé Zhao"])
+
+    assert await resolve_film(database, "Nomadland", year, "Chloe Zhao") == film
+
+
+@pytest.mark.usefixtures("tokyo_story")
+@pytest.mark.parametrize("year", [1951, 1955])
+async def test_year_that_differs_by_two_is_rejected(database, year):
+    assert await resolve_film(database, "Tokyo Story", year, "Yasujirō Ozu") is None
+
+
+async def test_premiere_year_resolves_a_film_released_years_later(database):
+    film = database.add_film(
+        title="Killer of Sheep", year=2000, premiere_year=1978, directors=["Charles Burnett"]
+    )
+
+    assert await resolve_film(database, "Killer of Sheep", 1978, "Charles Burnett") == film
+
+
+@pytest.mark.usefixtures("tokyo_story")
+async def test_real_film_with_another_director_is_rejected(database):
+    database.add_film(title="Ikiru", year=1952, directors=["Akira Kurosawa"])
+
+    assert await resolve_film(database, "Tokyo Story", 1953, "Akira Kurosawa") is None
+
+
+@pytest.mark.usefixtures("tokyo_story")
+@pytest.mark.parametrize("title", ["The Winter Ferry", "Tokyo Story II", "Voyage Story"])
+async def test_invented_title_by_a_real_director_is_rejected(database, title):
+    assert await resolve_film(database, title, 1953, "Yasujirō Ozu") is None
+
+
+async def test_one_co_director_is_sufficient(database):
+    film = database.add_film(title="Fargo", year=1996, directors=["Joel Coen", "Ethan Coen"])
+
+    assert await resolve_film(database, "Fargo", 1996, "Ethan Coen") == film
+
+
+async def test_director_matches_by_original_name(database):
+    database.add_person("Bong Joon-ho", original_name="봉준호")
+    film = database.add_film(title="Parasite", year=2019, directors=["Bong Joon-ho"])
+
+    assert await resolve_film(database, "Parasite", 2019, "봉준호") == film
+
+
+async def test_director_matches_by_an_alias_known_to_the_person_search(database):
+    film = database.add_film(title="The Killer", year=1989, directors=["John Woo"])
+    database.names_by_alias["Wu Yusen"] = "John Woo"
+
+    assert await resolve_film(database, "The Killer", 1989, "Wu Yusen") == film
+
+
+async def test_father_is_not_accepted_as_an_alias_of_his_son(database):
+    database.add_film(title="Dovlatov", year=2018, directors=["Aleksey German Jr."])
+    database.add_person("Aleksey German")
+
+    assert await resolve_film(database, "Dovlatov", 2018, "Aleksey German") is None
+
+
+async def test_film_beyond_the_first_search_page_is_found_in_the_credits(database):
+    for _ in range(PAGE_SIZE):
+        database.add_film(title="Home", year=2009, directors=["Other Director"])
+    film = database.add_film(title="Home", year=2008, directors=["Ursula Meier"])
+
+    assert await resolve_film(database, "Home", 2009, "Ursula Meier") == film
+
+
+async def test_title_and_director_may_both_be_respelled(database):
+    film = database.add_film(title="Andrei Rublev", year=1966, directors=["Andrei Tarkovsky"])
+
+    assert await resolve_film(database, "Andrey Rublyov", 1966, "Andrey Tarkovsky") == film
+
+
+async def test_original_with_the_year_of_its_sequel_is_rejected(database):
+    database.add_film(title="The Matrix", year=1999, directors=["Lana Wachowski"])
+    database.add_film(title="The Matrix Reloaded", year=2003, directors=["Lana Wachowski"])
+
+    assert await resolve_film(database, "The Matrix", 2003, "Lana Wachowski") is None
+
+
+async def test_shortened_title_that_fits_two_films_is_rejected(database):
+    database.add_film(title="Three Colors: White", year=1994, directors=["Krzysztof Kieślowski"])
+    database.add_film(title="Three Colors: Red", year=1994, directors=["Krzysztof Kieślowski"])
+
+    assert await resolve_film(database, "Three Colors", 1994, "Kieslowski") is None
+
+
+async def test_added_subtitle_requires_the_exact_year(database):
+    film = database.add_film(title="Nosferatu", year=1922, directors=["F. W. Murnau"])
+    title = "Nosferatu: A Symphony of Horror"
+
+    assert await resolve_film(database, title, 1922, "Murnau") == film
+    assert await resolve_film(database, title, 1923, "Murnau") is None
+
+
+async def test_most_voted_of_duplicate_records_is_chosen(database):
+    database.add_film(title="Ran", year=1985, directors=["Akira Kurosawa"], vote_count=1)
+    film = database.add_film(title="Ran", year=1985, directors=["Akira Kurosawa"], vote_count=900)
+
+    assert await resolve_film(database, "Ran", 1985, "Akira Kurosawa") == film
+
+
+async def test_deleted_candidate_is_skipped(database, tokyo_story):
+    database.deleted_film_ids.add(tokyo_story.film_id)
+    film = database.add_film(title="Tokyo Story", year=1953, directors=["Yasujirō Ozu"])
+
+    assert await resolve_film(database, "Tokyo Story", 1953, "Yasujirō Ozu") == film
+
+
+async def test_candidate_without_crew_is_skipped(database):
+    database.add_film(title="Ran", year=1985, directors=[])
+    film = database.add_film(title="Ran", year=1985, directors=["Akira Kurosawa"])
+
+    assert await resolve_film(database, "Ran", 1985, "Akira Kurosawa") == film
+
+
+@pytest.mark.parametrize(("title", "year"), [(" ", 1953), ("Ran", -1), ("Ran", 10**30)])
+async def test_impossible_mention_is_rejected_without_a_request(database, title, year):
+    assert await resolve_film(database, title, year, "Akira Kurosawa") is None
+    assert database.request_count == 0
+
+
+async def test_outage_is_not_reported_as_a_rejection(database):
+    database.error = FilmDatabaseError()
+
+    with pytest.raises(FilmDatabaseError):
+        await resolve_film(database, "Ran", 1985, "Akira Kurosawa")
