@@ -9,8 +9,8 @@ import psycopg
 from psycopg.sql import SQL, Identifier
 
 from dev.stack.errors import StackError
-from dev.stack.prerequisites import CONNECT_TIMEOUT_SECONDS
 
+CONNECT_TIMEOUT_SECONDS = 3
 MAINTENANCE_DATABASE_NAME = "postgres"
 
 

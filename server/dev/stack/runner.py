@@ -1,6 +1,5 @@
 """Start-up and shutdown of the fakes, the API, the Celery workers and Celery beat."""
 
-import socket
 from collections.abc import Iterator, Mapping
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
@@ -10,16 +9,15 @@ from tempfile import TemporaryDirectory
 from typing import IO
 
 from celery import Celery
-from redis import Redis
 
-from dev.stack import database
+from dev.stack import broker, database
 from dev.stack.environment import (
     FILM_DATABASE,
     LOOPBACK_HOST,
     build_development_environment,
     build_temporary_environment,
 )
-from dev.stack.prerequisites import check_port, check_redis
+from dev.stack.ports import check_port, find_free_ports, is_listening
 from dev.stack.processes import Supervisor
 
 ALL_INTERFACES_HOST = "0.0.0.0"  # noqa: S104 - a phone connects over the local network
@@ -49,6 +47,12 @@ class Stack:
     supervisor: Supervisor
 
 
+def build_temporary_options() -> StackOptions:
+    """Return the options of a temporary stack on free ports."""
+    port, fakes_port, _smtp_port = find_free_ports(3)
+    return StackOptions(port, fakes_port, is_temporary=True)
+
+
 @contextmanager
 def run_stack(
     options: StackOptions, configuration: Mapping[str, str], output: IO[str] | None = None
@@ -57,7 +61,7 @@ def run_stack(
     check_port(options.host, options.port)
     check_port(LOOPBACK_HOST, options.fakes_port)
     check_port(LOOPBACK_HOST, options.fakes_port + 1)
-    check_redis(configuration["REDIS_URL"])
+    broker.check_redis(configuration["REDIS_URL"])
     with ExitStack() as cleanup:
         directory = Path(cleanup.enter_context(TemporaryDirectory(prefix="triple-bill-")))
         database_url = configuration["DATABASE_URL"]
@@ -66,7 +70,9 @@ def run_stack(
             environment = build_temporary_environment(
                 configuration, options.fakes_port, database_url, directory / "media"
             )
-            cleanup.callback(_delete_queue, environment)
+            # dev.settings names the Celery queue after the database.
+            queue_name = database.get_database_name(database_url)
+            cleanup.callback(broker.delete_queue, environment["REDIS_URL"], queue_name)
         else:
             environment = build_development_environment(configuration, options.fakes_port)
             database.create_database(database_url)
@@ -92,11 +98,6 @@ def run_stack(
             environment=environment,
             supervisor=supervisor,
         )
-
-
-def is_listening(port: int) -> bool:
-    with socket.socket() as client:
-        return client.connect_ex((LOOPBACK_HOST, port)) == 0
 
 
 def _start_workers(supervisor: Supervisor, options: StackOptions, redis_url: str) -> None:
@@ -128,11 +129,3 @@ def _start_api(supervisor: Supervisor, options: StackOptions) -> None:
         "--log-level=warning",
     )
     supervisor.wait_until_ready("api", partial(is_listening, options.port))
-
-
-def _delete_queue(environment: Mapping[str, str]) -> None:
-    """Delete the Redis keys of the queue, which dev.settings names after the database."""
-    queue_name = database.get_database_name(environment["DATABASE_URL"])
-    with Redis.from_url(environment["REDIS_URL"]) as redis:
-        for key in redis.scan_iter(f"*{queue_name}*"):
-            redis.delete(key)
