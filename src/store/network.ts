@@ -1,0 +1,26 @@
+import NetInfo from '@react-native-community/netinfo';
+import { create } from 'zustand';
+
+import { getApiConfiguration } from '@/services/api/client';
+
+export const useNetworkStore = create(() => ({ isOnline: true }));
+
+/** Keeps `isOnline` current until the returned function is called. */
+export function monitorNetwork(): () => void {
+  // NetInfo's default reachability probe goes to a third party.
+  NetInfo.configure({
+    reachabilityUrl: `${getApiConfiguration().baseUrl}/health`,
+    reachabilityTest: async response => response.ok,
+    useNativeReachability: false,
+  });
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // Null means not yet known, which must not block a search.
+    useNetworkStore.setState({ isOnline: isConnected !== false && isInternetReachable !== false });
+  });
+}
+
+export function subscribeToReconnect(listener: () => void): () => void {
+  return useNetworkStore.subscribe((current, previous) => {
+    if (current.isOnline && !previous.isOnline) listener();
+  });
+}
