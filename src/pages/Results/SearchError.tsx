@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState, type EmptyStateContent } from '@/components/EmptyState';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { ApiError } from '@/services/api/errors';
+import { retrySearch } from '@/store/search';
+import { selectSessionStatus, useSessionStore } from '@/store/session';
+import { spacing } from '@/styles/tokens';
+
+const REFUND_MESSAGE = "It didn't count toward your daily limit.";
+
+type Props = { error: ApiError; onEdit: () => void; onSignIn: () => void };
+
+type ErrorContent = EmptyStateContent & { action?: { label: string; onPress: () => void } };
+
+export function SearchError(props: Props): ReactElement {
+  const isSignedIn = useSessionStore(selectSessionStatus) === 'signed_in';
+  const { action, ...content } = describeError(props, isSignedIn);
+  useAnnouncement(`${content.title}. ${content.message}`);
+
+  return (
+    <View style={styles.container}>
+      <EmptyState {...content}>
+        {action && <Button {...action} />}
+        <Button label="Retry" variant={action ? 'tonal' : 'primary'} onPress={retrySearch} />
+      </EmptyState>
+    </View>
+  );
+}
+
+function describeError({ error, onEdit, onSignIn }: Props, isSignedIn: boolean): ErrorContent {
+  const { code, message } = error;
+  const editAction = { label: 'Rephrase', onPress: onEdit };
+  switch (code) {
+    case 'timeout':
+      return { icon: 'hourglass-outline', title: 'That took too long', message: REFUND_MESSAGE };
+    case 'model_unavailable':
+      return {
+        icon: 'videocam-off-outline',
+        title: 'A short intermission',
+        message: `We can't recommend films right now. ${REFUND_MESSAGE}`,
+      };
+    case 'limit_reached': {
+      const action = isSignedIn ? undefined : { label: 'Sign in for more', onPress: onSignIn };
+      return { icon: 'moon-outline', title: "That's a wrap for today", message, action };
+    }
+    case 'no_matches':
+      return { icon: 'search-outline', title: 'Nothing on the bill', message, action: editAction };
+    case 'invalid_prompt':
+      return {
+        icon: 'create-outline',
+        title: "We couldn't use that prompt",
+        message,
+        action: editAction,
+      };
+    case 'connection_lost':
+      return {
+        icon: 'cloud-offline-outline',
+        title: 'Connection lost',
+        message: "Check your connection. Retrying won't use another search.",
+      };
+    case 'not_authenticated':
+    case 'account_deleted':
+    case 'session_ended':
+      return {
+        icon: 'person-circle-outline',
+        title: "You've been signed out",
+        message: 'Sign in again, or retry as a guest.',
+        action: { label: 'Sign in', onPress: onSignIn },
+      };
+    default:
+      return { icon: 'alert-circle-outline', title: "That didn't work", message };
+  }
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xxl },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Notice } from '@/components/Notice';
+import { useNetworkStore } from '@/store/network';
+import { useUsageStore } from '@/store/usage';
+import { formatCount } from '@/utils/format';
+
+const LOW_SEARCH_COUNT = 3;
+
+/** Explains why searching is, or soon will be, unavailable. */
+export function SearchNotice(): ReactElement | null {
+  const isOnline = useNetworkStore(state => state.isOnline);
+  const usage = useUsageStore(state => state.usage);
+
+  if (!isOnline) {
+    const message = "You're offline. Searching needs a connection.";
+    return (
+      <Notice
+        icon="cloud-offline-outline"
+        color="textBody"
+        message={message}
+        style={styles.notice}
+      />
+    );
+  }
+  const remainingCount = usage ? usage.search_limit - usage.search_count : Infinity;
+  if (remainingCount > LOW_SEARCH_COUNT) return null;
+  const message =
+    remainingCount > 0
+      ? `${formatCount(remainingCount, 'search', 'searches')} left today`
+      : 'No searches left until midnight UTC';
+  return <Notice icon="ticket-outline" message={message} style={styles.notice} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { justifyContent: 'center' },
+});
