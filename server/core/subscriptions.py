@@ -9,6 +9,7 @@ from uuid import UUID
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from channels.layers import channel_layers
+from django.db import OperationalError
 from pydantic import BaseModel, ValidationError
 from redis import RedisError
 
@@ -42,9 +43,15 @@ class SubscriptionConsumer(AsyncJsonWebsocketConsumer):
         """Return the message that confirms the subscription to `group_name`."""
         raise NotImplementedError
 
-    async def connect(self) -> None:
+    async def __call__(self, *args: Any) -> None:  # noqa: ANN401
+        """Serve one socket. At an outage this returns, and the ASGI server closes the socket."""
         self._credentials_timeout = asyncio.create_task(self._close_after_timeout())
-        await self.accept()
+        try:
+            await super().__call__(*args)
+        except (RedisError, OperationalError) as error:
+            logger.warning("Closing a WebSocket during an outage: %s", type(error).__name__)
+        finally:
+            self._credentials_timeout.cancel()
 
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: object
@@ -62,7 +69,6 @@ class SubscriptionConsumer(AsyncJsonWebsocketConsumer):
         await self.send_json(await self.build_initial_message(self.group_name))
 
     async def disconnect(self, code: int) -> None:
-        self._credentials_timeout.cancel()
         if self.group_name is not None:
             await self.channel_layer.group_discard(self.group_name, self.channel_name)
 

@@ -85,6 +85,16 @@ async def test_unknown_socket_route_is_refused():
     assert not is_connected
 
 
+async def test_redis_outage_ends_the_consumer(set_channel_layer_port, closed_port, caplog):
+    set_channel_layer_port(closed_port)
+    socket = WebsocketCommunicator(application, PATH)
+
+    await socket.send_input({"type": "websocket.connect"})
+    await socket.wait(RECEIVE_TIMEOUT_SECONDS)
+
+    assert caplog.messages == ["Closing a WebSocket during an outage: ConnectionError"]
+
+
 async def test_publishing_without_redis_only_logs(set_channel_layer_port, closed_port, caplog):
     set_channel_layer_port(closed_port)
 
