@@ -18,7 +18,8 @@ class NormalizedEmailField(serializers.EmailField):
     def to_internal_value(self, data: str) -> str:
         # NFKC converts the full-width characters of East Asian keyboards to ASCII.
         email = unicodedata.normalize("NFKC", super().to_internal_value(data)).casefold()
-        if not email.isprintable():
+        # "=?" starts a MIME encoded word, which Python decodes to a different recipient.
+        if not email.isprintable() or "=?" in email:
             self.fail("invalid")
         return email
 

@@ -40,6 +40,7 @@ def test_email_is_sent_to_the_normalized_address(mailoutbox, email):
         "viewer@example.com\nBcc: other@example.com",
         "view\x00er@example.com",
         '"view\x0ber"@example.com',
+        "=?utf-8?q?other?=@example.com",
         f"{'a' * 250}@example.com",
         f"viewer@{'ü' * 63}.example",
     ],

@@ -29,7 +29,7 @@
             </tr>
             <tr>
               <td style="padding-top: 16px; color: rgb(163, 163, 168); font-size: 13px; line-height: 18px">
-                Didn't ask for a code? You can ignore this email. Nobody can sign in without it.
+                Didn't ask for a code? You can ignore this email.<br />Nobody can sign in without it.
               </td>
             </tr>
           </table>
