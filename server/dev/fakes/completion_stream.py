@@ -22,8 +22,9 @@ class Completion:
 
 
 async def stream_completion(
-    completion: Completion, model_name: str, duration_seconds: float
+    completion: Completion, model_name: str, start_time: float, duration_seconds: float
 ) -> AsyncIterator[str]:
+    """Yield events that end `duration_seconds` after `start_time`, a `time.monotonic` value."""
     envelope = {
         "id": f"chatcmpl-{uuid.uuid4().hex}",
         "object": "chat.completion.chunk",
@@ -35,7 +36,6 @@ async def stream_completion(
         choice = {"index": 0, "delta": delta, "finish_reason": finish_reason}
         return f"data: {json.dumps(envelope | {'choices': [choice]})}\n\n"
 
-    start_time = time.monotonic()
     yield encode_event({"role": "assistant", "content": ""})
     for offset_seconds, chunk in schedule_chunks(completion.text, duration_seconds):
         # Deadlines are absolute, so a late chunk does not delay the following ones.

@@ -1,4 +1,5 @@
 import asyncio
+import time
 from dataclasses import dataclass
 from http import HTTPStatus
 from typing import Literal
@@ -55,9 +56,10 @@ class ModelFake:
             status, code = HTTP_ERRORS_BY_FAILURE[settings.failure]
             error = {"message": status.phrase, "type": code, "param": None, "code": code}
             return JSONResponse({"error": error}, status)
+        start_time = time.monotonic()
         completion = self.create_completion(request, settings)
         return StreamingResponse(
-            stream_completion(completion, chat.model, settings.stream_seconds),
+            stream_completion(completion, chat.model, start_time, settings.stream_seconds),
             media_type="text/event-stream",
         )
 

@@ -70,10 +70,9 @@ def add_requested_token(query: Query, token: Token) -> None:
     elif token.director:
         query.directors.add(token.director)
     elif token.tags:
-        is_proper_noun = not token.tags[0].islower()
-        query.add_criterion(
-            Criterion(token.text if is_proper_noun else token.text.lower(), token.tags)
-        )
+        # Only a proper noun keeps its capital letter when the prose quotes the phrase.
+        phrase = token.text.lower() if token.tags[0].islower() else token.text
+        query.add_criterion(Criterion(phrase, token.tags))
     elif token.text.isalpha():
         query.keywords_by_stem[stem_words(token.words)[0]] = token.text
 

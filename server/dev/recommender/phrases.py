@@ -45,7 +45,9 @@ def build_noun_phrase(film: CatalogFilm, tags: Sequence[str]) -> str:
     phrase = " ".join([moods, *select_tags(film.origins, tags)[:1], genre]).strip()
     if themes := select_tags(film.themes, tags):
         phrase += f" about {join_phrases(themes)}"
-    if settings := select_tags(film.settings, tags):
+    # A film about Christmas need not also be "set around Christmas".
+    unstated_settings = [tag for tag in film.settings if not tag.endswith(tuple(themes))]
+    if settings := select_tags(unstated_settings, tags):
         phrase += f", set {', '.join(settings)}"
     if features := select_tags(film.features, tags):
         phrase += f", with {join_phrases(features)}"

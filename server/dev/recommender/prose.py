@@ -119,7 +119,7 @@ def describe_criteria(film: CatalogFilm, query: Query) -> str:
     if unmatched:
         alternatives = quote_phrases(unmatched, "or")
         return f"It was picked for {quote_phrases(matched)}, rather than for {alternatives}."
-    return f"You wrote {quote_phrases(matched)}, which leads straight to this film."
+    return f"You wrote {quote_phrases(matched)}, which led to this film."
 
 
 def describe_keywords(film: CatalogFilm, query: Query) -> str:

@@ -1,5 +1,5 @@
 import math
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
 import bm25s
@@ -21,7 +21,7 @@ GENRE_SIMILARITY_WEIGHT = 1.5
 DETAIL_SIMILARITY_WEIGHT = 0.5
 PRIOR_RATING = 6.5
 PRIOR_VOTE_COUNT = 300
-DEFAULT_MOODS = ("feel-good", "fun", "inspiring", "magical", "exciting")
+DEFAULT_MOODS = ("feel-good", "fun", "inspiring", "magical")
 
 
 @dataclass(frozen=True)
@@ -55,27 +55,28 @@ class Ranker:
             tag for film in films for tag in (*film.genres, *film.origins, *film.actors)
         }
         self.rating_scores = RATING_WEIGHT * np.array([estimate_rating(film) for film in films])
+        self.default_scores = np.sign(self.tag_index.score_terms(DEFAULT_MOODS))
 
-    def rank_films(self, query: Query) -> list[RankedFilm]:
-        """Return the films that `query` allows: matches first, then the best match's neighbors."""
+    def rank_films(self, query: Query) -> Iterator[RankedFilm]:
+        """Yield the films that `query` allows: matches first, then the best match's neighbors."""
         films = self.sort_films(query, self.score_query(query))
-        if query.reference_films:
-            return [RankedFilm(film) for film in films]
-        matches = [film for film in films if query.matches_film(film)]
-        if not matches:
-            default_scores = np.sign(self.tag_index.score_terms(DEFAULT_MOODS))
-            films = films if query.directors else self.sort_films(query, default_scores)
-            return [RankedFilm(film) for film in films]
-        similar_films = self.sort_films(query, self.score_similarity(matches[0]))
-        return [RankedFilm(film) for film in matches] + [
-            RankedFilm(film, neighbor_of=matches[0])
-            for film in similar_films
-            if not query.matches_film(film)
-        ]
+        if query.reference_films or query.directors:
+            yield from map(RankedFilm, films)
+            return
+        matches = filter(query.matches_film, films)
+        best_match = next(matches, None)
+        if best_match is None:
+            yield from map(RankedFilm, self.sort_films(query, self.default_scores))
+            return
+        yield RankedFilm(best_match)
+        yield from map(RankedFilm, matches)
+        for film in self.sort_films(query, self.score_similarity(best_match)):
+            if not query.matches_film(film):
+                yield RankedFilm(film, neighbor_of=best_match)
 
-    def sort_films(self, query: Query, scores: Scores) -> list[CatalogFilm]:
+    def sort_films(self, query: Query, scores: Scores) -> Iterator[CatalogFilm]:
         indices = np.argsort(-(scores + self.rating_scores), kind="stable")
-        return [self.films[index] for index in indices if query.allows_film(self.films[index])]
+        return filter(query.allows_film, (self.films[index] for index in indices))
 
     def score_query(self, query: Query) -> Scores:
         scores = KEYWORD_WEIGHT * self.text_index.score_terms(query.keywords_by_stem)

@@ -1,5 +1,6 @@
 import textwrap
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import islice
 
 from dev.catalog.models import CatalogFilm
 from dev.recommender.messages import FilmReference, Recommendation, RecommendationRequest
@@ -27,16 +28,16 @@ class Recommender:
             results = deduplicate_directors(results, self.find_films(request.chosen))
         return [
             create_recommendation(result, query, card_index)
-            for card_index, result in enumerate(results[: request.count], len(request.chosen))
+            for card_index, result in enumerate(islice(results, request.count), len(request.chosen))
         ]
 
     def filter_results(
-        self, results: list[RankedFilm], request: RecommendationRequest
-    ) -> list[RankedFilm]:
+        self, results: Iterable[RankedFilm], request: RecommendationRequest
+    ) -> Iterator[RankedFilm]:
         candidates = self.find_films(request.candidates) if request.candidates else self.films
         excluded_films = self.find_films(request.avoid + request.chosen)
         allowed_ids = {film.id for film in candidates} - {film.id for film in excluded_films}
-        return [result for result in results if result.film.id in allowed_ids]
+        return (result for result in results if result.film.id in allowed_ids)
 
     def find_films(self, references: Iterable[FilmReference]) -> list[CatalogFilm]:
         keys = {(reference.title, reference.year) for reference in references}
@@ -45,15 +46,13 @@ class Recommender:
 
 def deduplicate_directors(
     results: Iterable[RankedFilm], chosen_films: Iterable[CatalogFilm]
-) -> list[RankedFilm]:
+) -> Iterator[RankedFilm]:
     """Keep each director's first result, and none by a director of `chosen_films`."""
     seen_directors = {name for film in chosen_films for name in film.directors}
-    distinct_results = []
     for result in results:
         if seen_directors.isdisjoint(result.film.directors):
             seen_directors.update(result.film.directors)
-            distinct_results.append(result)
-    return distinct_results
+            yield result
 
 
 def create_recommendation(result: RankedFilm, query: Query, card_index: int) -> Recommendation:

@@ -18,6 +18,7 @@ COMPARISON_PREFIX_PATTERN = re.compile(
     r"\b(like|similar to|such as|eg|than|watched|saw|seen|loved|liked|enjoyed)\W*$", re.IGNORECASE
 )
 COMPARISON_SUFFIX_PATTERN = re.compile(r"\W*(but|vibes?|style|esque|like)\b", re.IGNORECASE)
+CATEGORY_SUFFIX_PATTERN = re.compile(r" (films|movies)\b", re.IGNORECASE)
 LIST_SEPARATOR_PATTERN = re.compile(r"(,|\band|\bor)\W*$")
 
 
@@ -28,6 +29,7 @@ class Token:
     words: Words
     text: str
     preceding_text: str
+    following_text: str
     film: CatalogFilm | None = None
     tags: tuple[str, ...] = ()
     director: str | None = None
@@ -59,12 +61,15 @@ class Tokenizer:
         return self.read_token(start, start + 1)
 
     def read_token(self, start: int, end: int) -> Token:
-        start_offset, end_offset = (
-            self.word_matches[start].start(),
-            self.word_matches[end - 1].end(),
-        )
+        start_offset = self.word_matches[start].start()
+        end_offset = self.word_matches[end - 1].end()
         words = self.words[start:end]
-        token = Token(words, self.text[start_offset:end_offset], self.text[:start_offset])
+        token = Token(
+            words=words,
+            text=self.text[start_offset:end_offset],
+            preceding_text=self.text[:start_offset],
+            following_text=self.text[end_offset:],
+        )
         if film := self.find_referenced_film(token):
             return replace(token, film=film)
         if tags := self.vocabulary.find_tags(words):
@@ -75,6 +80,10 @@ class Tokenizer:
 
     def find_referenced_film(self, token: Token) -> CatalogFilm | None:
         """Distinguish "like Up" from "cheer me up" by the surrounding text."""
+        # "Alien movies" names a subject, not the film Alien.
+        has_category_suffix = CATEGORY_SUFFIX_PATTERN.match(token.following_text)
+        if has_category_suffix and self.vocabulary.find_tags(token.words):
+            return None
         film = self.vocabulary.find_film(token.words)
         if self.is_title_expected(token):
             return film or self.vocabulary.find_misspelled_film(token.words)
@@ -94,5 +103,4 @@ class Tokenizer:
             return False
         is_first_word = not token.preceding_text and len(token.words) == 1
         is_capitalized = token.text.split()[-1].istitle() and not is_first_word
-        following_text = self.text.removeprefix(token.preceding_text + token.text)
-        return is_capitalized or COMPARISON_SUFFIX_PATTERN.match(following_text) is not None
+        return is_capitalized or COMPARISON_SUFFIX_PATTERN.match(token.following_text) is not None

@@ -20,6 +20,7 @@ STOP_WORDS = frozenset((DATA_DIRECTORY / "stop_words.txt").read_text().split())
 TAG_PREFIX_WORDS = {"a", "an", "the", "in", "on", "around"}
 # The stem of such a word has another meaning: "touching" and "touch", "playful" and "play".
 DERIVATIONAL_SUFFIXES = ("ing", "ed", "ful", "less", "al", "ive", "ly")
+AMBIGUOUS_SURNAMES = {"bird", "carpenter", "charles", "jackson", "miller"}
 MIN_DISTINCTIVE_SURNAME_LENGTH = 6
 MIN_FUZZY_KEY_LENGTH = 7
 MAX_EDIT_DISTANCE = 1
@@ -41,27 +42,28 @@ class Vocabulary:
 
     def find_tags(self, phrase: Words) -> tuple[str, ...]:
         # Exact phrases come first because stems collide: "anime", "animals"; "musical", "music".
-        if phrase in self.tags_by_phrase:
-            return self.tags_by_phrase[phrase]
+        singular_phrase = (*phrase[:-1], phrase[-1].removesuffix("s"))
+        if tags := self.tags_by_phrase.get(phrase) or self.tags_by_phrase.get(singular_phrase):
+            return tags
         if STOP_WORDS.issuperset(phrase):
             return ()
         return self.tags_by_stems.get(stem_words(phrase), ())
 
     def find_director(self, phrase: Words) -> str | None:
         """Return the director that `phrase` names, tolerating a misspelled long surname."""
-        name = "".join(phrase)
+        name = " ".join(phrase)
         if name in self.directors_by_name:
             return self.directors_by_name[name]
         return self.find_fuzzy_match(phrase, self.directors_by_name) if len(phrase) == 1 else None
 
     def find_film(self, phrase: Words) -> CatalogFilm | None:
-        return self.films_by_title.get("".join(phrase))
+        return self.films_by_title.get(" ".join(phrase))
 
     def find_misspelled_film(self, phrase: Words) -> CatalogFilm | None:
         return self.find_fuzzy_match(phrase, self.films_by_title)
 
     def find_fuzzy_match(self, phrase: Words, values_by_key: dict[str, Value]) -> Value | None:
-        key = "".join(phrase)
+        key = " ".join(phrase)
         if len(key) < MIN_FUZZY_KEY_LENGTH or self.is_common_phrase(phrase):
             return None
         match = process.extractOne(
@@ -101,23 +103,24 @@ def index_tags(films: Sequence[CatalogFilm]) -> dict[Words, tuple[str, ...]]:
 
 
 def index_directors(films: Sequence[CatalogFilm]) -> dict[str, str]:
-    """Map names without spaces to directors. A shared surname maps to the most prolific one."""
+    """Map normalized names to directors. A shared surname maps to the most prolific one."""
     film_counts = Counter(name for film in films for name in film.directors if " " in name)
     directors_by_name: dict[str, str] = {}
     for director, film_count in film_counts.most_common():
-        directors_by_name["".join(split_words(director))] = director
+        directors_by_name[" ".join(split_words(director))] = director
         for short_form in (director.split()[-1], director.split(maxsplit=1)[1]):
-            surname = "".join(split_words(short_form))
-            if film_count > 1 or len(surname) >= MIN_DISTINCTIVE_SURNAME_LENGTH:
+            surname = " ".join(split_words(short_form))
+            is_distinctive = film_count > 1 or len(surname) >= MIN_DISTINCTIVE_SURNAME_LENGTH
+            if is_distinctive and surname not in AMBIGUOUS_SURNAMES:
                 directors_by_name.setdefault(surname, director)
     return directors_by_name
 
 
 def index_titles(films: Sequence[CatalogFilm]) -> dict[str, CatalogFilm]:
-    """Map titles without spaces, with and without a leading "the", to films."""
+    """Map normalized titles, with and without a leading "the", to films."""
     films_by_title = {}
     for film in films:
         for title in film.titles:
-            key = "".join(split_words(title.removeprefix("The ")))
-            films_by_title[key] = films_by_title[f"the{key}"] = film
+            key = " ".join(split_words(title.removeprefix("The ")))
+            films_by_title[key] = films_by_title[f"the {key}"] = film
     return films_by_title

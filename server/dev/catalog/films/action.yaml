@@ -107,7 +107,7 @@
     Gary Oldman's Beethoven-loving cop wants her back.
   influences: [La Femme Nikita (1990), Gloria (1980)]
   movement: Cinéma du look
-  artwork: {scene: rooftops, palette: gold}
+  artwork: {scene: staircase, palette: gold}
   availability: arthouse
 
 - id: 754

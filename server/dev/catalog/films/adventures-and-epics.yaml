@@ -41,7 +41,7 @@
     were on those rafts.
   influences: [Gaspar de Carvajal's chronicle, The life of Lope de Aguirre]
   movement: New German Cinema
-  artwork: {scene: jungle, palette: moss}
+  artwork: {scene: jungle, palette: sepia}
   availability: classics
 
 - id: 564
@@ -127,7 +127,7 @@
     companions go with him, across what feels like a real world.
   influences: [J. R. R. Tolkien's novel, Alan Lee's and John Howe's illustrations, Ray Harryhausen]
   movement: Epic fantasy
-  artwork: {scene: mountains, palette: gold}
+  artwork: {scene: mountains, palette: meadow}
   availability: mainstream
 
 - id: 8619
@@ -170,7 +170,7 @@
     frightening as her stepfather.
   influences: [The Spirit of the Beehive (1973), Francisco Goya, Arthur Rackham]
   movement: Dark fantasy
-  artwork: {scene: forest, palette: midnight}
+  artwork: {scene: forest, palette: cosmos}
   availability: arthouse
 
 - id: 1579
@@ -191,7 +191,7 @@
     entirely in Yucatec Maya.
   influences: [The Popol Vuh, The Naked Prey (1965)]
   movement: The chase film
-  artwork: {scene: jungle, palette: crimson}
+  artwork: {scene: jungle, palette: ember}
   availability: mainstream
 
 - id: 14784
@@ -235,7 +235,7 @@
     library, the city is choosing sides.
   influences: [The life of Hypatia, Carl Sagan's Cosmos]
   movement: The historical epic
-  artwork: {scene: harbor, palette: gold}
+  artwork: {scene: harbor, palette: dawn}
   availability: independent
 
 - id: 314095

@@ -59,7 +59,7 @@
     neighbor's wife stops appearing.
   influences: [Cornell Woolrich's story It Had to Be Murder, Lev Kuleshov's editing experiments]
   movement: Classical Hollywood suspense
-  artwork: {scene: window, palette: gold}
+  artwork: {scene: window, palette: dawn}
   availability: classics
 
 - id: 426

@@ -16,7 +16,7 @@
     fruit drops becomes the most precious thing in the world.
   influences: [Akiyuki Nosaka's story, Italian neorealism]
   movement: Studio Ghibli
-  artwork: {scene: field, palette: ember}
+  artwork: {scene: field, palette: midnight}
   availability: mainstream
 
 - id: 8392
@@ -124,7 +124,7 @@
     the canals, wondering how much of her is still her.
   influences: [Masamune Shirow's manga, Blade Runner (1982), The streets of Hong Kong]
   movement: Japanese cyberpunk
-  artwork: {scene: city, palette: moss}
+  artwork: {scene: city, palette: dusk}
   availability: mainstream
 
 - id: 128
@@ -222,7 +222,7 @@
   origins: [Japanese]
   genres: [anime, animated film, romance, fantasy]
   moods: [romantic, beautiful, moving]
-  themes: [first love, fate, teenagers, time travel]
+  themes: [first love, fate, teenagers]
   features: [a memorable soundtrack, a plot best left unspoiled]
   description: >-
     A Tokyo boy and a mountain-town girl keep waking up in each other's lives and leaving rude

@@ -59,7 +59,7 @@
     down to explain, and you will want a diagram.
   influences: [All the President's Men (1976), Feynman diagrams]
   movement: Microbudget science fiction
-  artwork: {scene: suburb, palette: sepia}
+  artwork: {scene: suburb, palette: noir}
   availability: independent
 
 - id: 1381
@@ -249,5 +249,5 @@
     power cut, she tells him not to trust the boss.
   influences: [Frankenstein, The Turing test, Murray Shanahan's Embodiment and the Inner Life]
   movement: Chamber science fiction
-  artwork: {scene: corridor, palette: lagoon}
+  artwork: {scene: corridor, palette: frost}
   availability: studio

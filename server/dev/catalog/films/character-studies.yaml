@@ -38,7 +38,7 @@
     they drive, the more awake they feel.
   influences: [Butch Cassidy and the Sundance Kid (1969), Badlands (1973)]
   movement: The feminist road movie
-  artwork: {scene: car, palette: canyon}
+  artwork: {scene: car, palette: gold}
   availability: studio
 
 - id: 104
@@ -103,7 +103,7 @@
     starts to move a little late.
   influences: [Dostoevsky's The Double, Repulsion (1965), Swan Lake]
   movement: Psychological horror
-  artwork: {scene: stage, palette: noir}
+  artwork: {scene: stage, palette: moss}
   availability: independent
 
 - id: 370755
@@ -181,7 +181,6 @@
   genres: [courtroom drama, drama, mystery]
   moods: [tense, thought-provoking, realistic, recent]
   themes: [marriage, truth, writers]
-  settings: [in the bitter cold]
   features: [a strong female lead, sharp dialogue]
   actors: [Sandra Hüller]
   description: >-
@@ -234,5 +233,5 @@
     noon. He may have worked something out.
   influences: [Yasujirō Ozu, The Tokyo Toilet project]
   movement: Slow cinema
-  artwork: {scene: forest, palette: dawn}
+  artwork: {scene: forest, palette: gold}
   availability: arthouse

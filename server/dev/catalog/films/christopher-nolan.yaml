@@ -16,7 +16,7 @@
     scenes run backward, so you are exactly as lost as he is.
   influences: [Jonathan Nolan's story Memento Mori, Jorge Luis Borges, Graham Swift's Waterland]
   movement: The puzzle film
-  artwork: {scene: window, palette: sepia}
+  artwork: {scene: corridor, palette: sepia}
   availability: studio
 
 - id: 1124
@@ -59,7 +59,7 @@
     turns up wanting nothing. Heath Ledger makes every scene feel unsafe.
   influences: [Heat (1995), 'Batman: The Long Halloween', The Testament of Dr. Mabuse (1933)]
   movement: The realist superhero film
-  artwork: {scene: rooftops, palette: midnight}
+  artwork: {scene: rooftops, palette: dusk}
   availability: mainstream
 
 - id: 27205
@@ -80,7 +80,7 @@
     dreams deep, each on a slower clock.
   influences: [Jorge Luis Borges, M. C. Escher, On Her Majesty's Secret Service (1969)]
   movement: The puzzle film
-  artwork: {scene: staircase, palette: frost}
+  artwork: {scene: staircase, palette: lagoon}
   availability: studio
 
 - id: 157336
@@ -102,7 +102,7 @@
     every hour he spends costs seven years of her life.
   influences: ['2001: A Space Odyssey (1968)', Kip Thorne's physics, The Right Stuff (1983)]
   movement: Hard science fiction
-  artwork: {scene: planet, palette: gold}
+  artwork: {scene: field, palette: gold}
   availability: studio
 
 - id: 872585

@@ -17,7 +17,7 @@
     thinks of them. Bernard Herrmann's last score makes the rot sound seductive.
   influences: [The Searchers (1956), Pickpocket (1959), Dostoevsky's Notes from Underground]
   movement: New Hollywood
-  artwork: {scene: car, palette: ember}
+  artwork: {scene: rain, palette: ember}
   availability: studio
 
 - id: 78
@@ -39,7 +39,7 @@
     the Vangelis score have defined the future ever since.
   influences: [Philip K. Dick, Metropolis (1927), Edward Hopper's Nighthawks]
   movement: Cyberpunk
-  artwork: {scene: rain, palette: lagoon}
+  artwork: {scene: city, palette: lagoon}
   availability: studio
 
 - id: 655
@@ -149,7 +149,7 @@
     sister. It is seen entirely through his eyes, strobes and all.
   influences: [The Tibetan Book of the Dead, '2001: A Space Odyssey (1968)', Lady in the Lake (1947)]
   movement: New French Extremity
-  artwork: {scene: corridor, palette: neon}
+  artwork: {scene: corridor, palette: cosmos}
   availability: independent
 
 - id: 64690
@@ -171,7 +171,7 @@
     words. Then he does a favor for the family next door.
   influences: [The Driver (1978), Le Samouraï (1967), Grimms' fairy tales]
   movement: Neon noir
-  artwork: {scene: car, palette: neon}
+  artwork: {scene: car, palette: midnight}
   availability: independent
 
 - id: 152601

@@ -104,7 +104,7 @@
     along, cannot work out what anyone wants.
   influences: [Advise & Consent (1962), Tony Scott's spy thrillers]
   movement: Screwball espionage
-  artwork: {scene: office, palette: crimson}
+  artwork: {scene: suburb, palette: crimson}
   availability: mainstream
 
 - id: 86829

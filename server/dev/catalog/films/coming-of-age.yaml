@@ -60,7 +60,7 @@
     Goofy, leeches and their fathers.
   influences: [Stephen King's novella The Body]
   movement: The American coming-of-age film
-  artwork: {scene: train, palette: meadow}
+  artwork: {scene: train, palette: dawn}
   availability: studio
 
 - id: 773
@@ -102,7 +102,7 @@
     on the way wants him to stay.
   influences: [Jon Krakauer's book, Henry David Thoreau, Jack London]
   movement: The American road movie
-  artwork: {scene: mountains, palette: moss}
+  artwork: {scene: mountains, palette: midnight}
   availability: independent
 
 - id: 60308
@@ -123,7 +123,7 @@
     best action scenes are phone calls.
   influences: [Michael Lewis's book, Bill James's statistics]
   movement: The procedural
-  artwork: {scene: arena, palette: meadow}
+  artwork: {scene: office, palette: meadow}
   availability: studio
 
 - id: 84892
@@ -208,7 +208,7 @@
     keeps the afternoons.
   influences: [François Truffaut's Antoine Doinel films, Leo Tolstoy]
   movement: American independent cinema
-  artwork: {scene: field, palette: lagoon}
+  artwork: {scene: suburb, palette: lagoon}
   availability: independent
 
 - id: 371645
@@ -230,7 +230,7 @@
     manhunt is out of all proportion.
   influences: [Barry Crump's Wild Pork and Watercress, Goodbye Pork Pie (1981)]
   movement: New Zealand deadpan
-  artwork: {scene: jungle, palette: meadow}
+  artwork: {scene: jungle, palette: lagoon}
   availability: studio
 
 - id: 369557

@@ -18,7 +18,7 @@
     time, without a word or a note of music.
   influences: [Auguste Le Breton's novel, The Asphalt Jungle (1950)]
   movement: French noir
-  artwork: {scene: rooftops, palette: noir}
+  artwork: {scene: rooftops, palette: sepia}
   availability: classics
 
 - id: 45706
@@ -62,7 +62,7 @@
     Watch his face close, scene by scene.
   influences: [Mario Puzo's novel, Luchino Visconti, The Bad Sleep Well (1960)]
   movement: New Hollywood
-  artwork: {scene: office, palette: ember}
+  artwork: {scene: procession, palette: ember}
   availability: studio
 
 - id: 34326
@@ -84,7 +84,7 @@
     seriously. Nobody else does.
   influences: [Kōzō Minō's prison memoirs, Postwar newsreels]
   movement: Jitsuroku, the true-account yakuza film
-  artwork: {scene: battlefield, palette: crimson}
+  artwork: {scene: battlefield, palette: ember}
   availability: classics
 
 - id: 7500

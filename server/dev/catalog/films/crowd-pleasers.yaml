@@ -1,3 +1,25 @@
+- id: 4808
+  title: Charade
+  release_date: 1963-12-01
+  directors: [Stanley Donen]
+  runtime: 113
+  rating: 7.66
+  vote_count: 1648
+  origins: [American]
+  genres: [spy film, romantic comedy, comedy, romance, mystery]
+  moods: [stylish, witty, charming, classic]
+  themes: [mistaken identity, murder]
+  settings: [in Paris]
+  features: [sharp dialogue, a plot best left unspoiled]
+  actors: [Audrey Hepburn, Cary Grant]
+  description: >-
+    Three strangers attend her husband's funeral to check that he is dead. The charming man who
+    offers to help keeps changing his name.
+  influences: [North by Northwest (1959), Screwball comedy]
+  movement: The comic thriller
+  artwork: {scene: bridge, palette: candy}
+  availability: classics
+
 - id: 3034
   title: Young Frankenstein
   release_date: 1974-12-15
@@ -16,8 +38,30 @@
     laboratory. It is lovingly shot with the original 1931 equipment.
   influences: [Frankenstein (1931), Son of Frankenstein (1939)]
   movement: The spoof
-  artwork: {scene: castle, palette: moss}
+  artwork: {scene: staircase, palette: moss}
   availability: independent
+
+- id: 3604
+  title: Flash Gordon
+  release_date: 1980-12-05
+  directors: [Mike Hodges]
+  runtime: 111
+  rating: 6.286
+  vote_count: 1169
+  origins: [British, American]
+  genres: [science-fiction film, adventure]
+  moods: [campy, colorful, fun]
+  themes: [aliens, rebellion]
+  settings: [in space]
+  features: [a cult following, a memorable soundtrack]
+  actors: [Max von Sydow]
+  description: >-
+    A quarterback is rocketed to the planet Mongo and takes on its emperor, at first by playing
+    football. Queen keeps shouting his name.
+  influences: [Alex Raymond's comic strip, The 1936 serial]
+  movement: Space opera
+  artwork: {scene: castle, palette: neon}
+  availability: mainstream
 
 - id: 620
   title: Ghostbusters
@@ -80,7 +124,7 @@
     tried a case. The verdict turns on grits and tire marks.
   influences: [Dale Launer's road trip through the American South]
   movement: Fish-out-of-water comedy
-  artwork: {scene: car, palette: meadow}
+  artwork: {scene: road, palette: meadow}
   availability: independent
 
 - id: 9603
@@ -102,8 +146,30 @@
     read every heart in school except her own.
   influences: [Jane Austen's Emma, Gentlemen Prefer Blondes]
   movement: The 1990s teen film
-  artwork: {scene: car, palette: candy}
+  artwork: {scene: car, palette: lagoon}
   availability: studio
+
+- id: 563
+  title: Starship Troopers
+  release_date: 1997-11-07
+  directors: [Paul Verhoeven]
+  runtime: 129
+  rating: 7.122
+  vote_count: 5879
+  origins: [American]
+  genres: [science-fiction film, action film, satire]
+  moods: [campy, violent, outrageous]
+  themes: [aliens, politics]
+  settings: [in space]
+  features: [a cult following, graphic violence]
+  actors: [Neil Patrick Harris]
+  description: >-
+    Beautiful teenagers enlist to fight giant bugs, between cheery recruitment ads. It takes a while
+    to notice what the officers' uniforms resemble.
+  influences: [Robert Heinlein's novel, Second World War propaganda films]
+  movement: Satirical blockbuster
+  artwork: {scene: battlefield, palette: canyon}
+  availability: independent
 
 - id: 509
   title: Notting Hill
@@ -145,6 +211,28 @@
   artwork: {scene: ocean, palette: lagoon}
   availability: family
 
+- id: 22
+  title: 'Pirates of the Caribbean: The Curse of the Black Pearl'
+  alternative_titles: [Pirates of the Caribbean]
+  release_date: 2003-07-09
+  directors: [Gore Verbinski]
+  runtime: 143
+  rating: 7.839
+  vote_count: 23210
+  origins: [American]
+  genres: [adventure, fantasy, action film]
+  moods: [fun, exciting, witty]
+  themes: [pirates, the sea, a curse]
+  features: [an antihero, a memorable soundtrack, spectacular stunts]
+  actors: [Johnny Depp, Keira Knightley]
+  description: >-
+    A blacksmith frees a pirate who arrived in port on a sinking boat. The crew they are chasing
+    look different by moonlight.
+  influences: [The Disneyland ride, The Crimson Pirate (1952)]
+  movement: The swashbuckler revival
+  artwork: {scene: harbor, palette: midnight}
+  availability: independent
+
 - id: 673
   title: Harry Potter and the Prisoner of Azkaban
   alternative_titles: [Harry Potter]
@@ -165,7 +253,7 @@
     the one where the shirts come untucked and the weather turns.
   influences: [J. K. Rowling's novel, The 400 Blows (1959)]
   movement: The fantasy franchise
-  artwork: {scene: castle, palette: midnight}
+  artwork: {scene: train, palette: midnight}
   availability: family
 
 - id: 346698

@@ -80,7 +80,7 @@
     person in it who has not read the script.
   influences: [The Twilight Zone, Norman Rockwell]
   movement: Media satire
-  artwork: {scene: staircase, palette: meadow}
+  artwork: {scene: suburb, palette: dawn}
   availability: independent
 
 - id: 492
@@ -122,7 +122,7 @@
     suggests adding a car chase.
   influences: [Susan Orlean's The Orchid Thief, Robert McKee's Story]
   movement: Metafiction
-  artwork: {scene: jungle, palette: candy}
+  artwork: {scene: jungle, palette: dawn}
   availability: mainstream
 
 - id: 5236
@@ -231,5 +231,5 @@
     is physically unable to lie.
   influences: [Agatha Christie, Sleuth (1972)]
   movement: The whodunit revival
-  artwork: {scene: house, palette: gold}
+  artwork: {scene: house, palette: dawn}
   availability: studio

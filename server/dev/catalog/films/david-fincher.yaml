@@ -101,7 +101,7 @@
     The story is told across two lawsuits, one from his best friend.
   influences: [Ben Mezrich's The Accidental Billionaires, Rashomon (1950), Citizen Kane (1941)]
   movement: The digital-age biopic
-  artwork: {scene: office, palette: moss}
+  artwork: {scene: office, palette: midnight}
   availability: studio
 
 - id: 210577
@@ -122,5 +122,5 @@
     television. Her diary remembers the marriage rather differently.
   influences: [Gillian Flynn's novel, 'Who''s Afraid of Virginia Woolf?']
   movement: Domestic noir
-  artwork: {scene: suburb, palette: frost}
+  artwork: {scene: house, palette: frost}
   availability: studio

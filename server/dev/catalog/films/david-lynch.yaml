@@ -102,7 +102,7 @@
     lawn mower. At five miles an hour, there is time to talk to everyone.
   influences: [Alvin Straight's 1994 journey]
   movement: The American road movie
-  artwork: {scene: field, palette: meadow}
+  artwork: {scene: field, palette: dawn}
   availability: studio
 
 - id: 1018
@@ -124,5 +124,5 @@
     a midnight theater turn the story inside out.
   influences: [Sunset Boulevard (1950), The Wizard of Oz (1939)]
   movement: American surrealism
-  artwork: {scene: stage, palette: midnight}
+  artwork: {scene: road, palette: midnight}
   availability: studio

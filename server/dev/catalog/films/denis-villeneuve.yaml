@@ -37,7 +37,7 @@
     his own questioning.
   influences: [Poe's The Tell-Tale Heart, Se7en (1995)]
   movement: Neo-noir
-  artwork: {scene: suburb, palette: noir}
+  artwork: {scene: suburb, palette: moss}
   availability: studio
 
 - id: 273481
@@ -79,7 +79,7 @@
     circular script begins to change how she thinks.
   influences: [Ted Chiang's Story of Your Life, Close Encounters of the Third Kind (1977)]
   movement: Humanist science fiction
-  artwork: {scene: field, palette: moss}
+  artwork: {scene: spaceship, palette: moss}
   availability: mainstream
 
 - id: 335984

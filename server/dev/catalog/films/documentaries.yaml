@@ -100,6 +100,27 @@
   artwork: null
   availability: studio
 
+- id: 44379
+  title: The Gleaners and I
+  original_title: Les Glaneurs et la Glaneuse
+  release_date: 2000-07-07
+  directors: [Agnès Varda]
+  runtime: 82
+  rating: 7.657
+  vote_count: 236
+  origins: [French]
+  genres: [documentary, road movie]
+  moods: [charming, warm, playful, gentle]
+  themes: [poverty, art, old age, food]
+  features: [a true story behind it, a short running time, a woman behind the camera]
+  description: >-
+    Agnès Varda tours France with a small camera, meeting people who live on what others throw away.
+    She keeps the heart-shaped potatoes for herself.
+  influences: [Jean-François Millet's painting The Gleaners, Étienne-Jules Marey]
+  movement: The essay film
+  artwork: {scene: field, palette: meadow}
+  availability: arthouse
+
 - id: 11194
   title: Touching the Void
   release_date: 2003-09-05
@@ -220,7 +241,7 @@
     Two fans set out to learn what became of him.
   influences: [Rodriguez's album Cold Fact]
   movement: The music documentary
-  artwork: {scene: snow, palette: sepia}
+  artwork: {scene: road, palette: sepia}
   availability: independent
 
 - id: 123678
@@ -243,24 +264,3 @@
   movement: Performative documentary
   artwork: {scene: jungle, palette: candy}
   availability: independent
-
-- id: 451995
-  title: Faces Places
-  original_title: Visages Villages
-  release_date: 2017-06-28
-  directors: [Agnès Varda, JR]
-  runtime: 94
-  rating: 7.63
-  vote_count: 435
-  origins: [French]
-  genres: [documentary, road movie]
-  moods: [charming, warm, feel-good, gentle, recent]
-  themes: [art, friendship, old age, photography]
-  features: [a true story behind it, a woman behind the camera]
-  description: >-
-    Agnès Varda, eighty-eight, tours French villages with a young artist in a van that prints giant
-    portraits. She keeps asking him to take off his sunglasses.
-  influences: [The Gleaners and I (2000), Mur Murs (1981)]
-  movement: The essay film
-  artwork: {scene: field, palette: meadow}
-  availability: arthouse

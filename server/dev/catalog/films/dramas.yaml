@@ -18,7 +18,7 @@
     and, through the lenses, smaller.
   influences: [Reginald Rose's 1954 teleplay, Live television drama]
   movement: American social realism
-  artwork: {scene: office, palette: sepia}
+  artwork: {scene: office, palette: canyon}
   availability: classics
 
 - id: 903
@@ -61,7 +61,7 @@
     once raises her voice.
   influences: [Ken Kesey's novel, Titicut Follies (1967)]
   movement: New Hollywood
-  artwork: {scene: window, palette: meadow}
+  artwork: {scene: window, palette: lagoon}
   availability: independent
 
 - id: 29154
@@ -103,7 +103,7 @@
     them take him at his word.
   influences: [Walt Whitman, Henry David Thoreau]
   movement: The boarding-school drama
-  artwork: {scene: forest, palette: gold}
+  artwork: {scene: forest, palette: canyon}
   availability: studio
 
 - id: 9504

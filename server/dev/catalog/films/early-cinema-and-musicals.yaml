@@ -102,7 +102,7 @@
     themselves. He gives himself away by whistling.
   influences: [Weimar-era murder cases, Brecht's The Threepenny Opera]
   movement: Weimar cinema
-  artwork: {scene: rain, palette: sepia}
+  artwork: {scene: staircase, palette: sepia}
   availability: classics
 
 - id: 630

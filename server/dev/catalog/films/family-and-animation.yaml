@@ -9,7 +9,7 @@
   genres: [drama, fantasy, family film]
   moods: [moving, inspiring, feel-good, hopeful, classic]
   themes: [Christmas, small-town life, the meaning of life, kindness]
-  settings: [around Christmas, in the bitter cold]
+  settings: [around Christmas]
   features: [black-and-white photography]
   actors: [James Stewart]
   description: >-
@@ -17,7 +17,7 @@
     darker than you remember, which is why the ending works.
   influences: [Philip Van Doren Stern's The Greatest Gift, A Christmas Carol]
   movement: Classical Hollywood
-  artwork: {scene: snow, palette: midnight}
+  artwork: {scene: bridge, palette: midnight}
   availability: family
 
 - id: 2493
@@ -38,7 +38,7 @@
     fairy tales while being a perfect one.
   influences: [William Goldman's novel, Errol Flynn swashbucklers]
   movement: The comic fairy tale
-  artwork: {scene: castle, palette: meadow}
+  artwork: {scene: castle, palette: lagoon}
   availability: family
 
 - id: 771
@@ -59,7 +59,7 @@
     about to meet his paint cans.
   influences: [Looney Tunes, Silent slapstick]
   movement: The John Hughes comedy
-  artwork: {scene: house, palette: crimson}
+  artwork: {scene: house, palette: ember}
   availability: family
 
 - id: 862
@@ -143,7 +143,7 @@
     sleek and white lands nearby.
   influences: [Buster Keaton and Charlie Chaplin, '2001: A Space Odyssey (1968)']
   movement: Pixar
-  artwork: {scene: spaceship, palette: cosmos}
+  artwork: {scene: city, palette: cosmos}
   availability: family
 
 - id: 14836
@@ -243,7 +243,7 @@
     Bring tissues for the last song.
   influences: [Día de Muertos, José Guadalupe Posada's engravings]
   movement: Pixar
-  artwork: {scene: bridge, palette: neon}
+  artwork: {scene: bridge, palette: midnight}
   availability: family
 
 - id: 346648

@@ -17,7 +17,7 @@
     further from sense.
   influences: [Joseph Conrad's Heart of Darkness, 'Aguirre, the Wrath of God (1972)', Michael Herr's Dispatches]
   movement: New Hollywood
-  artwork: {scene: jungle, palette: canyon}
+  artwork: {scene: battlefield, palette: canyon}
   availability: independent
 
 - id: 279
@@ -38,7 +38,7 @@
     man in Vienna who can hear how good Mozart is.
   influences: [Peter Shaffer's play, Pushkin's Mozart and Salieri]
   movement: The costume drama
-  artwork: {scene: stage, palette: gold}
+  artwork: {scene: stage, palette: dawn}
   availability: mainstream
 
 - id: 25237
@@ -128,7 +128,7 @@
     escapes barefoot across the sea ice.
   influences: [Inuit oral tradition]
   movement: Indigenous cinema
-  artwork: {scene: snow, palette: dawn}
+  artwork: {scene: procession, palette: dawn}
   availability: mainstream
 
 - id: 37861
@@ -256,5 +256,5 @@
     checked the details, down to the Valkyrie's teeth.
   influences: [Saxo Grammaticus's legend of Amleth, The Icelandic sagas, Conan the Barbarian (1982)]
   movement: The historical epic
-  artwork: {scene: mountains, palette: ember}
+  artwork: {scene: mountains, palette: crimson}
   availability: studio

@@ -37,7 +37,7 @@
     Nothing jumps out; everyone just keeps telling her that she is fine.
   influences: [Ira Levin's novel]
   movement: Psychological horror
-  artwork: {scene: window, palette: moss}
+  artwork: {scene: rooftops, palette: moss}
   availability: horror
 
 - id: 10331
@@ -143,7 +143,7 @@
     blues are so loud that the soundtrack has to scream.
   influences: [Thomas De Quincey's Suspiria de Profundis, Snow White and the Seven Dwarfs (1937)]
   movement: Italian horror
-  artwork: {scene: corridor, palette: neon}
+  artwork: {scene: stage, palette: neon}
   availability: horror
 
 - id: 948
@@ -187,7 +187,7 @@
     bring back aboard grows very quickly.
   influences: [H. R. Giger, It! The Terror from Beyond Space (1958), The Texas Chain Saw Massacre (1974)]
   movement: Science-fiction horror
-  artwork: {scene: spaceship, palette: moss}
+  artwork: {scene: spaceship, palette: dusk}
   availability: horror
 
 - id: 1091
@@ -251,5 +251,5 @@
     helps less than you would hope.
   influences: [Halloween (1978), When a Stranger Calls (1979)]
   movement: Meta-horror
-  artwork: {scene: window, palette: crimson}
+  artwork: {scene: window, palette: canyon}
   availability: horror

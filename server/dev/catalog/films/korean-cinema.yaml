@@ -38,7 +38,7 @@
     new age, carrying a new stone.
   influences: [Buddhist parables]
   movement: New Korean Cinema
-  artwork: {scene: mountains, palette: lagoon}
+  artwork: {scene: harbor, palette: lagoon}
   availability: arthouse
 
 - id: 670
@@ -60,7 +60,7 @@
     five days, and a hammer, to find out why.
   influences: [The manga by Garon Tsuchiya and Nobuaki Minegishi, The Count of Monte Cristo]
   movement: New Korean Cinema
-  artwork: {scene: corridor, palette: ember}
+  artwork: {scene: rooftops, palette: ember}
   availability: arthouse
 
 - id: 110415

@@ -60,7 +60,7 @@
     glides in through the nightclub kitchen, and you are in too.
   influences: [Nicholas Pileggi's book Wiseguy, Jules and Jim (1962)]
   movement: The modern gangster film
-  artwork: {scene: cafe, palette: crimson}
+  artwork: {scene: cafe, palette: neon}
   availability: mainstream
 
 - id: 1422
@@ -124,5 +124,5 @@
     point is a man trying to reach his own car.
   influences: [Jordan Belfort's memoir, GoodFellas (1990)]
   movement: Satire of excess
-  artwork: {scene: office, palette: gold}
+  artwork: {scene: ocean, palette: gold}
   availability: independent

@@ -61,7 +61,7 @@
     Someone keeps opening them.
   influences: [Henry James's The Turn of the Screw, The Changeling (1980)]
   movement: Gothic revival
-  artwork: {scene: house, palette: frost}
+  artwork: {scene: window, palette: frost}
   availability: horror
 
 - id: 170
@@ -127,7 +127,7 @@
     has been for a long time.
   influences: [John Ajvide Lindqvist's novel]
   movement: Nordic horror
-  artwork: {scene: snow, palette: cosmos}
+  artwork: {scene: snow, palette: dusk}
   availability: horror
 
 - id: 22970
@@ -191,7 +191,7 @@
     hide-and-clap will ruin clapping for you.
   influences: [Ed and Lorraine Warren's case files, The Haunting (1963)]
   movement: The haunted-house revival
-  artwork: {scene: house, palette: sepia}
+  artwork: {scene: staircase, palette: sepia}
   availability: horror
 
 - id: 310131
@@ -277,5 +277,5 @@
     the dark corners of the ceiling.
   influences: [Don't Look Now (1973), Rosemary's Baby (1968), Ordinary People (1980)]
   movement: Art horror
-  artwork: {scene: staircase, palette: gold}
+  artwork: {scene: house, palette: gold}
   availability: horror

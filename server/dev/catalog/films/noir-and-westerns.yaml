@@ -148,7 +148,7 @@
     night. He is always one step behind how bad it is.
   influences: [Raymond Chandler, The California water wars]
   movement: New Hollywood
-  artwork: {scene: car, palette: canyon}
+  artwork: {scene: city, palette: canyon}
   availability: independent
 
 - id: 33
@@ -192,7 +192,7 @@
     up the thing that made his career.
   influences: [James Ellroy's novel, In a Lonely Place (1950), Kiss Me Deadly (1955)]
   movement: Neo-noir
-  artwork: {scene: cafe, palette: ember}
+  artwork: {scene: car, palette: crimson}
   availability: independent
 
 - id: 4512
@@ -234,5 +234,5 @@
     quarter of an hour he only digs.
   influences: [Upton Sinclair's Oil!, The Treasure of the Sierra Madre (1948)]
   movement: The American epic
-  artwork: {scene: desert, palette: ember}
+  artwork: {scene: field, palette: crimson}
   availability: independent

@@ -38,7 +38,7 @@
     would all rather be discussing burgers.
   influences: [Elmore Leonard, Band of Outsiders (1964), Black Sabbath (1963)]
   movement: Postmodern crime cinema
-  artwork: {scene: cafe, palette: ember}
+  artwork: {scene: cafe, palette: midnight}
   availability: mainstream
 
 - id: 184
@@ -124,5 +124,5 @@
     through the gate they have to stay for dinner.
   influences: [Django (1966), Mandingo (1975), The Siegfried legend]
   movement: Spaghetti western revival
-  artwork: {scene: desert, palette: canyon}
+  artwork: {scene: mountains, palette: canyon}
   availability: independent

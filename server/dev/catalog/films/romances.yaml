@@ -74,7 +74,6 @@
   genres: [romance, science-fiction film, drama]
   moods: [bittersweet, surreal, moving, mind-bending, imaginative]
   themes: [memory, heartbreak, love]
-  settings: [in the bitter cold]
   features: [an unconventional structure, details that reward a second viewing]
   actors: [Jim Carrey, Kate Winslet]
   description: >-

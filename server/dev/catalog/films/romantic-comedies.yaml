@@ -254,5 +254,5 @@
     float; she has not.
   influences: [Groundhog Day (1993)]
   movement: High-concept comedy
-  artwork: {scene: desert, palette: candy}
+  artwork: {scene: desert, palette: lagoon}
   availability: studio

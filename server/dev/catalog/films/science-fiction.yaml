@@ -148,7 +148,7 @@
     have built the ship, and it works.
   influences: [Star Trek and its fans]
   movement: Affectionate parody
-  artwork: {scene: spaceship, palette: lagoon}
+  artwork: {scene: planet, palette: lagoon}
   availability: mainstream
 
 - id: 9693
@@ -190,7 +190,7 @@
     something on his face.
   influences: [Apartheid-era District Six, Alive in Joburg (2005)]
   movement: Political science fiction
-  artwork: {scene: spaceship, palette: canyon}
+  artwork: {scene: rooftops, palette: canyon}
   availability: studio
 
 - id: 59967
@@ -211,7 +211,7 @@
     over steak and eggs.
   influences: [The Terminator (1984), Witness (1985), Akira (1988)]
   movement: Tech noir
-  artwork: {scene: field, palette: frost}
+  artwork: {scene: field, palette: midnight}
   availability: independent
 
 - id: 286217
@@ -254,5 +254,5 @@
     you cry at two rocks.
   influences: [The Matrix (1999), Wong Kar-wai, Mind Game (2004)]
   movement: Maximalist cinema
-  artwork: {scene: office, palette: neon}
+  artwork: {scene: office, palette: cosmos}
   availability: mainstream

@@ -59,7 +59,7 @@
     investigate is run by a computer with the gentlest voice in cinema.
   influences: [Arthur C. Clarke's story The Sentinel, Universe (1960)]
   movement: Modernist science fiction
-  artwork: {scene: spaceship, palette: ember}
+  artwork: {scene: spaceship, palette: midnight}
   availability: independent
 
 - id: 185
@@ -80,7 +80,7 @@
     to decide whether he or the cure is worse.
   influences: [Anthony Burgess's novel, Pop art]
   movement: Dystopian satire
-  artwork: {scene: stage, palette: canyon}
+  artwork: {scene: bridge, palette: canyon}
   availability: studio
 
 - id: 3175
@@ -101,7 +101,7 @@
     candles alone, and every frame could hang in a gallery.
   influences: [Thackeray's novel, William Hogarth, Thomas Gainsborough]
   movement: Historical picaresque
-  artwork: {scene: hills, palette: gold}
+  artwork: {scene: hills, palette: canyon}
   availability: independent
 
 - id: 694

@@ -61,7 +61,7 @@
     Everything is handmade and the color of October.
   influences: [Roald Dahl's novel, The Tale of the Fox (1937)]
   movement: The stop-motion revival
-  artwork: {scene: hills, palette: gold}
+  artwork: {scene: hills, palette: canyon}
   availability: family
 
 - id: 83666
@@ -97,7 +97,6 @@
   genres: [comedy, adventure]
   moods: [quirky, witty, charming, colorful, fun]
   themes: [friendship, hotels, an escape]
-  settings: [in the bitter cold]
   features: [striking photography, an ensemble cast]
   actors: [Ralph Fiennes, Saoirse Ronan]
   description: >-

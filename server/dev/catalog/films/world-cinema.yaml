@@ -144,7 +144,7 @@
     of people's heads, to show them what they cannot see.
   influences: [Michelangelo Antonioni, Everyday life in Taipei]
   movement: Taiwan New Cinema
-  artwork: {scene: window, palette: meadow}
+  artwork: {scene: window, palette: lagoon}
   availability: independent
 
 - id: 19666

@@ -41,7 +41,7 @@ in space: outer space, spaceship, astronaut, galaxy, planet, mars, space travel
 in summer: sunny, heat wave, sun drenched
 in the ancient world: ancient, antiquity, roman empire, romans
 in the Arctic: polar, inuit
-in the bitter cold: cold, snow, snowy, winter, wintry, frozen, arctic, antarctica, blizzard
+in the bitter cold: cold, snow, snowy, winter, wintry, frozen, antarctica, blizzard
 in the jungle: rainforest
 in the Middle Ages: medieval, castles, dark ages
 in the woods: forest, cabin, camping
