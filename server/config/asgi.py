@@ -1,5 +1,6 @@
 """The ASGI application: HTTP through Django, WebSockets through Channels."""
 
+import gc
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
@@ -26,3 +27,6 @@ application = ProtocolTypeRouter(
         "websocket": URLRouter(websocket_urlpatterns),  # type: ignore[arg-type]
     }
 )
+
+# A full garbage collection would otherwise pause all requests to scan the imported modules.
+gc.freeze()

@@ -14,6 +14,7 @@ from pydantic import BaseModel, ValidationError
 from redis import RedisError
 
 from core.errors import ApiError
+from core.redis_monitor import redis_monitor
 
 logger = logging.getLogger(__name__)
 
@@ -46,11 +47,16 @@ class SubscriptionConsumer(AsyncJsonWebsocketConsumer):
     async def __call__(self, *args: Any) -> None:  # noqa: ANN401
         """Serve one socket. At an outage this returns, and the ASGI server closes the socket."""
         self._credentials_timeout = asyncio.create_task(self._close_after_timeout())
+        consumer = asyncio.create_task(super().__call__(*args))
         try:
-            await super().__call__(*args)
+            finished_tasks, _ = await asyncio.wait(
+                [consumer, redis_monitor.watch_connection()], return_when=asyncio.FIRST_COMPLETED
+            )
+            await asyncio.gather(*finished_tasks)
         except (RedisError, OperationalError) as error:
             logger.warning("Closing a WebSocket during an outage: %s", type(error).__name__)
         finally:
+            consumer.cancel()
             self._credentials_timeout.cancel()
 
     async def receive(
