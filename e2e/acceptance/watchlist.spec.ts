@@ -1,0 +1,61 @@
+import { expect, test } from '../support/fixtures';
+import { FAMILY_PROMPT } from '../support/server';
+
+test("a starred film is on the guest's watchlist", async ({ device }) => {
+  const [title] = await device.searchFilms(FAMILY_PROMPT);
+
+  await device.tapButton(`Save ${title}`);
+  await device.tapButton('Back');
+  await device.openTab('Watchlist');
+
+  await expect(device.getRow(title)).toContainText('To watch');
+  await expect(device.getText('Sign in to sync across devices')).toBeVisible();
+});
+
+test('a long press removes a film, and Undo restores it', async ({ device }) => {
+  await device.seedWatchlist(['Tokyo Story']);
+  await device.openTab('Watchlist');
+
+  await device.longPress(device.getRow('Tokyo Story'));
+  await expect(device.getText('Nothing saved yet.')).toBeVisible();
+  await device.tapButton('Undo');
+
+  await expect(device.getRow('Tokyo Story')).toBeVisible();
+});
+
+for (const [direction, distance] of [
+  ['left', -140],
+  ['right', 140],
+] as const) {
+  test(`a swipe to the ${direction} marks a film as watched`, async ({ device }) => {
+    await device.seedWatchlist(['Tokyo Story']);
+    await device.openTab('Watchlist');
+
+    await device.dragHorizontally(device.getRow('Tokyo Story'), distance);
+    await device.endTouch();
+
+    await expect(device.getButton(/^Tokyo Story, .*, Watched$/)).toBeVisible();
+  });
+}
+
+test('a slow swipe is not a long press', async ({ device }) => {
+  await device.seedWatchlist(['Tokyo Story']);
+  await device.openTab('Watchlist');
+
+  await device.dragHorizontally(device.getRow('Tokyo Story'), -140);
+  await device.page.waitForTimeout(1000);
+  await device.endTouch();
+
+  await expect(device.getRow('Tokyo Story')).toBeVisible();
+});
+
+test('a change survives a restart', async ({ device }) => {
+  await device.seedWatchlist(['Tokyo Story']);
+  await device.openTab('Watchlist');
+  await device.tapButton('Mark Tokyo Story as watched');
+
+  await device.page.reload();
+  await device.openTab('Watchlist');
+
+  await expect(device.getButton('Watched, 1 film')).toBeVisible();
+});
