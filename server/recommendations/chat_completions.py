@@ -80,7 +80,9 @@ async def open_language_model() -> AsyncIterator[LanguageModel]:
         base_url=settings.MODEL_BASE_URL,
         # The SDK requires a key. Servers without authentication ignore it.
         api_key=settings.MODEL_API_KEY or "unused",
+        # The pipeline owns the retry and the deadline.
         max_retries=0,
+        timeout=None,
         http_client=DefaultAsyncHttpxClient(verify=_get_ssl_context()),
     ) as client:
         yield ChatCompletionsModel(client.chat.completions)

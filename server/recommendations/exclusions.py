@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from films.mentions import FilmMention
 from films.models import Film
-from films.names import is_name_in_text
+from recommendations.directors import find_named_directors
 from recommendations.model_request import MAX_AVOIDED_FILM_COUNT
 from recommendations.models import Recommendation, Search
 from watchlist.selectors import get_watched_items
@@ -46,7 +46,7 @@ def _prioritize_mentions(search: Search, mentions: dict[int, FilmMention]) -> li
         ).values_list("film_id", flat=True)
     )
     directors = {mention.director for mention in mentions.values()}
-    named_directors = {name for name in directors if is_name_in_text(name, search.prompt)}
+    named_directors = find_named_directors(directors, search.prompt)
 
     def get_priority(film_id: int) -> tuple[bool, bool]:
         return film_id in shown_ids, mentions[film_id].director in named_directors

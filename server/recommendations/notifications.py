@@ -20,6 +20,9 @@ from recommendations.serializers import SearchItemSerializer
 
 RECONNECT_DELAY_SECONDS = 1
 
+# Shared, because building a serializer's fields costs more than serializing an item.
+_item_serializer = SearchItemSerializer()
+
 
 def get_progress_group_name(subject: str, request_id: UUID) -> str:
     return f"search.{subject}.{request_id}"
@@ -28,7 +31,7 @@ def get_progress_group_name(subject: str, request_id: UUID) -> str:
 async def publish_progress(search: Search, items: list[SearchItem]) -> None:
     """Send `items` to current subscribers, and store them for those who subscribe later."""
     group_name = get_progress_group_name(search.subject, search.request_id)
-    message = {"items": SearchItemSerializer(items, many=True).data}
+    message = {"items": [_item_serializer.to_representation(item) for item in items]}
     with suppress(RedisError):
         await sync_to_async(_get_redis().set)(group_name, json.dumps(message), ex=SEARCH_TIMEOUT)
     await publish_message(group_name, message)

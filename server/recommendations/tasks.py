@@ -1,9 +1,11 @@
+import gc
 import logging
 import traceback
 from functools import partial
 
 from asgiref.sync import async_to_sync
 from celery import shared_task
+from celery.signals import worker_init
 from channels.db import database_sync_to_async
 from django.db import OperationalError, connection
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
@@ -33,6 +35,14 @@ retry_on_database_outage = retry(
 )
 
 
+@worker_init.connect
+def prepare_worker(**_kwargs: object) -> None:
+    """Load the clients' lazy imports and SSL contexts before the first search needs them."""
+    async_to_sync(_initialize_clients)()
+    # A full garbage collection would otherwise pause all searches to scan the imported modules.
+    gc.freeze()
+
+
 @shared_task
 def process_search(search_id: str, excluded_film_ids: list[int]) -> None:
     search = _load_pending_search(search_id)
@@ -44,6 +54,8 @@ def process_search(search_id: str, excluded_film_ids: list[int]) -> None:
     except Exception as error:  # noqa: BLE001 - no failure may leave the search pending
         retry_on_database_outage(lifecycle.fail_search)(search, _classify_failure(error))
     notify_completion(search)
+    if search.user_id:
+        history.trim_history(search.user_id)
 
 
 @shared_task
@@ -55,6 +67,11 @@ def expire_abandoned_searches() -> None:
 def delete_expired_search_data() -> None:
     history.delete_temporary_searches()
     usage.delete_past_counters()
+
+
+async def _initialize_clients() -> None:
+    async with open_language_model(), open_film_database():
+        pass
 
 
 @retry_on_database_outage
