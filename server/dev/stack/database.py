@@ -18,6 +18,11 @@ def get_database_name(database_url: str) -> str:
     return unquote(urlsplit(database_url).path.removeprefix("/"))
 
 
+def replace_database_name(database_url: str, name: str) -> str:
+    parts = urlsplit(database_url)
+    return f"{parts.scheme}://{parts.netloc}/{name}?{parts.query}".removesuffix("?")
+
+
 def create_database(database_url: str) -> None:
     """Create the database of `database_url` unless it exists."""
     name = get_database_name(database_url)
@@ -30,8 +35,7 @@ def create_database(database_url: str) -> None:
 def open_temporary_database(server_url: str) -> Iterator[str]:
     """Yield the URL of a new database on the server of `server_url`, and drop it afterwards."""
     name = f"triple_bill_temporary_{secrets.token_hex(6)}"
-    parts = urlsplit(server_url)
-    database_url = f"{parts.scheme}://{parts.netloc}/{name}?{parts.query}".removesuffix("?")
+    database_url = replace_database_name(server_url, name)
     create_database(database_url)
     try:
         yield database_url

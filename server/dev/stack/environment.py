@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from pathlib import Path
 
-import environ
+from dotenv import dotenv_values
 
 from dev.stack.errors import StackError
 
@@ -81,8 +81,8 @@ SERVICES = (MODEL, FILM_DATABASE, MAIL)
 
 def read_configuration() -> dict[str, str]:
     """Return the process's variables, then those of .env, then the defaults. Empty means unset."""
-    environ.Env.read_env(ENV_FILE_PATH)
-    return DEFAULT_VARIABLES | {name: value for name, value in os.environ.items() if value}
+    variables = dotenv_values(ENV_FILE_PATH, interpolate=False) | os.environ
+    return DEFAULT_VARIABLES | {name: value for name, value in variables.items() if value}
 
 
 def build_development_environment(
