@@ -21,6 +21,7 @@ class CatalogFilm(BaseModel, frozen=True, extra="forbid"):
     Each tag field has a fixed grammatical role, because the recommender builds the phrase
     "a {moods} {origins} {genre} about {themes}, set {settings}, with {features},
     starring {actors}". Within a field, the most characteristic tag comes first.
+    `legacy` is one sentence about the film's standing in film history.
     """
 
     id: int
@@ -42,6 +43,7 @@ class CatalogFilm(BaseModel, frozen=True, extra="forbid"):
     description: str
     influences: tuple[str, ...]
     movement: str
+    legacy: str
     artwork: Artwork | None
     availability: str
 

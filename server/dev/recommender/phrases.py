@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from dev.catalog.models import CatalogFilm
 
-MAX_TAGS_PER_FIELD = 2
+MAX_SUMMARY_TAG_COUNT = 2
 REDUNDANT_TAGS_BY_GENRE = {
     "black comedy": {"dark", "funny"},
     "comedy": {"funny"},
@@ -12,6 +12,7 @@ REDUNDANT_TAGS_BY_GENRE = {
     "family drama": {"family"},
     "family film": {"family"},
     "gangster film": {"gangs"},
+    "horror film": {"scary"},
     "martial-arts film": {"kung fu"},
     "musical": {"music"},
     "romance": {"romantic", "love"},
@@ -22,13 +23,20 @@ REDUNDANT_TAGS_BY_GENRE = {
 
 
 def describe_film(film: CatalogFilm, requested_tags: Sequence[str]) -> str:
-    """Describe `film` by the requested tags that it has, adding a genre, mood and theme."""
+    """Describe `film` by the requested tags that it has, adding its genre and one more mood."""
     genre = select_tags(film.genres, [*requested_tags, *film.genres])[0]
-    tags = [genre, *remove_redundant_tags(requested_tags, genre)]
-    for field_tags in (film.moods, film.themes):
-        if not select_tags(field_tags, tags):
-            tags += remove_redundant_tags(field_tags, genre)[:1]
-    return build_noun_phrase(film, tags)
+    moods = remove_redundant_tags(film.moods, genre)
+    other_moods = [mood for mood in moods if mood not in requested_tags]
+    return build_noun_phrase(film, [genre, *requested_tags, *other_moods[:1]], max_mood_count=3)
+
+
+def summarize_match(film: CatalogFilm, requested_tags: Sequence[str]) -> str:
+    """Describe `film` by at most `MAX_SUMMARY_TAG_COUNT` of the requested tags that it has."""
+    if film.movement in requested_tags:
+        return f"taste of {film.movement}"
+    main_tags = film.actors + film.origins + film.genres + film.themes + film.moods
+    tags = [tag for tag in main_tags + film.settings + film.features if tag in requested_tags]
+    return build_noun_phrase(film, tags[:MAX_SUMMARY_TAG_COUNT])
 
 
 def describe_similarity(film: CatalogFilm, other_film: CatalogFilm) -> str:
@@ -37,27 +45,28 @@ def describe_similarity(film: CatalogFilm, other_film: CatalogFilm) -> str:
     return build_noun_phrase(film, [tag for tag in tags if tag in other_film.tags])
 
 
-def build_noun_phrase(film: CatalogFilm, tags: Sequence[str]) -> str:
+def build_noun_phrase(film: CatalogFilm, tags: Sequence[str], max_mood_count: int = 2) -> str:
     """Return a phrase without an article, built from those of `tags` that `film` has."""
     genre = next(iter(select_tags(film.genres, tags)), "film")
     tags = remove_redundant_tags(tags, genre)
-    moods = ", ".join(select_tags(film.moods, tags))
+    moods = ", ".join(select_tags(film.moods, tags, max_mood_count))
     phrase = " ".join([moods, *select_tags(film.origins, tags)[:1], genre]).strip()
+    modifiers = []
     if themes := select_tags(film.themes, tags):
-        phrase += f" about {join_phrases(themes)}"
+        modifiers.append(f"about {join_phrases(themes)}")
     # A film about Christmas need not also be "set around Christmas".
     unstated_settings = [tag for tag in film.settings if not tag.endswith(tuple(themes))]
     if settings := select_tags(unstated_settings, tags):
-        phrase += f", set {', '.join(settings)}"
+        modifiers.append(f"set {' '.join(settings)}")
     if features := select_tags(film.features, tags):
-        phrase += f", with {join_phrases(features)}"
+        modifiers.append(f"with {join_phrases(features)}")
     if actors := select_tags(film.actors, tags):
-        phrase += f", starring {join_phrases(actors)}"
-    return phrase
+        modifiers.append(f"starring {join_phrases(actors)}")
+    return f"{phrase} {', '.join(modifiers)}".strip()
 
 
-def select_tags(field_tags: Sequence[str], tags: Sequence[str]) -> list[str]:
-    return [tag for tag in dict.fromkeys(tags) if tag in field_tags][:MAX_TAGS_PER_FIELD]
+def select_tags(field_tags: Sequence[str], tags: Sequence[str], max_count: int = 2) -> list[str]:
+    return [tag for tag in dict.fromkeys(tags) if tag in field_tags][:max_count]
 
 
 def remove_redundant_tags(tags: Sequence[str], genre: str) -> list[str]:

@@ -17,6 +17,7 @@ CATEGORY_BONUS = 3.5
 SIMILARITY_WEIGHT = 5.0
 KEYWORD_WEIGHT = 0.3
 RATING_WEIGHT = 0.5
+POPULARITY_WEIGHT = 0.2
 GENRE_SIMILARITY_WEIGHT = 1.5
 DETAIL_SIMILARITY_WEIGHT = 0.5
 PRIOR_RATING = 6.5
@@ -54,7 +55,7 @@ class Ranker:
         self.category_tags = {
             tag for film in films for tag in (*film.genres, *film.origins, *film.actors)
         }
-        self.rating_scores = RATING_WEIGHT * np.array([estimate_rating(film) for film in films])
+        self.reputation_scores = np.array([score_reputation(film) for film in films])
         self.default_scores = np.sign(self.tag_index.score_terms(DEFAULT_MOODS))
 
     def rank_films(self, query: Query) -> Iterator[RankedFilm]:
@@ -75,7 +76,7 @@ class Ranker:
                 yield RankedFilm(film, neighbor_of=best_match)
 
     def sort_films(self, query: Query, scores: Scores) -> Iterator[CatalogFilm]:
-        indices = np.argsort(-(scores + self.rating_scores), kind="stable")
+        indices = np.argsort(-(scores + self.reputation_scores), kind="stable")
         return filter(query.allows_film, (self.films[index] for index in indices))
 
     def score_query(self, query: Query) -> Scores:
@@ -103,6 +104,10 @@ class Ranker:
         # The highest score is that of `film` itself.
         nearest_neighbor_score = float(np.sort(scores)[-2])
         return SIMILARITY_WEIGHT * scores / nearest_neighbor_score
+
+
+def score_reputation(film: CatalogFilm) -> float:
+    return RATING_WEIGHT * estimate_rating(film) + POPULARITY_WEIGHT * math.log10(film.vote_count)
 
 
 def estimate_rating(film: CatalogFilm) -> float:

@@ -58,7 +58,8 @@ def deduplicate_directors(
 def create_recommendation(result: RankedFilm, query: Query, card_index: int) -> Recommendation:
     film = result.film
     explanation = explain_result(result, query)
-    fit_sentence = explanation.fit_sentences[card_index % len(explanation.fit_sentences)]
+    fit_sentence = select_sentence(explanation.fit_sentences, card_index)
+    connection = f"{film.legacy} {select_sentence(explanation.link_sentences, card_index)}"
     return Recommendation(
         title=film.title,
         year=film.year,
@@ -66,5 +67,9 @@ def create_recommendation(result: RankedFilm, query: Query, card_index: int) -> 
         why_it_fits=f"{film.description} {fit_sentence}",
         influences=film.influences,
         movement=film.movement,
-        connection=textwrap.shorten(explanation.connection, MAX_CONNECTION_LENGTH, placeholder="…"),
+        connection=textwrap.shorten(connection, MAX_CONNECTION_LENGTH, placeholder="…"),
     )
+
+
+def select_sentence(sentences: Sequence[str], card_index: int) -> str:
+    return sentences[card_index % len(sentences)]

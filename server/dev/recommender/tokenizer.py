@@ -11,9 +11,12 @@ from dev.recommender.vocabulary import Vocabulary
 MAX_PHRASE_WORD_COUNT = 14
 # These phrases describe the viewer, but contain words that are tags ("love", "night").
 FILLER_PATTERN = re.compile(
-    r"\b((last|all|movie|friday|saturday|sunday|tomorrow) night|i hope|after work)\b", re.IGNORECASE
+    r"\b((last|all|movie|friday|saturday|sunday|tomorrow) night|i hope|(after|at|from) work)\b",
+    re.IGNORECASE,
 )
-PREFERENCE_PATTERN = re.compile(r"\b(i|id|we|would|really) love\b", re.IGNORECASE)
+PREFERENCE_PATTERN = re.compile(
+    r"\b(?:(i|id|we|they|kids|would|really) love|loves)\b", re.IGNORECASE
+)
 COMPARISON_PREFIX_PATTERN = re.compile(
     r"\b(like|similar to|such as|eg|than|watched|saw|seen|loved|liked|enjoyed)\W*$", re.IGNORECASE
 )
@@ -42,6 +45,7 @@ class Tokenizer:
         self.text = " ".join(FILLER_PATTERN.sub("", text).split())
         self.word_matches = list(re.finditer(r"[A-Za-z0-9]+", self.text))
         self.words = tuple(match[0].lower() for match in self.word_matches)
+        self.corrected_words = tuple(map(vocabulary.correct_spelling, self.words))
         self.has_title = False
 
     def generate_tokens(self) -> Iterator[Token]:
@@ -76,7 +80,7 @@ class Tokenizer:
             return replace(token, tags=tags)
         if director := self.vocabulary.find_director(words):
             return replace(token, director=director)
-        return token
+        return replace(token, tags=self.vocabulary.find_tags(self.corrected_words[start:end]))
 
     def find_referenced_film(self, token: Token) -> CatalogFilm | None:
         """Distinguish "like Up" from "cheer me up" by the surrounding text."""

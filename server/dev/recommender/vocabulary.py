@@ -20,9 +20,11 @@ STOP_WORDS = frozenset((DATA_DIRECTORY / "stop_words.txt").read_text().split())
 TAG_PREFIX_WORDS = {"a", "an", "the", "in", "on", "around"}
 # The stem of such a word has another meaning: "touching" and "touch", "playful" and "play".
 DERIVATIONAL_SUFFIXES = ("ing", "ed", "ful", "less", "al", "ive", "ly")
-AMBIGUOUS_SURNAMES = {"bird", "carpenter", "charles", "jackson", "miller"}
+# Surnames that are also ordinary words or given names request nobody on their own.
+AMBIGUOUS_SURNAMES = frozenset((DATA_DIRECTORY / "ambiguous_surnames.txt").read_text().split())
 MIN_DISTINCTIVE_SURNAME_LENGTH = 6
 MIN_FUZZY_KEY_LENGTH = 7
+MIN_CORRECTABLE_WORD_LENGTH = 4
 MAX_EDIT_DISTANCE = 1
 MAX_AMBIGUOUS_TITLE_WORD_COUNT = 2
 
@@ -39,6 +41,16 @@ class Vocabulary:
         self.films_by_title = index_titles(films)
         phrases = [*self.tags_by_phrase, *(split_words(film.description) for film in films)]
         self.common_stems = {stem for phrase in phrases for stem in stem_words(phrase)}
+        self.correctable_words = list_correctable_words(films)
+
+    def correct_spelling(self, word: str) -> str:
+        """Return the tag word that is one edit from an unknown `word`, or `word` itself."""
+        is_name = word in self.directors_by_name or word in self.films_by_title
+        is_known = is_name or self.is_common_phrase((word,))
+        if is_known or len(word) < MIN_CORRECTABLE_WORD_LENGTH:
+            return word
+        candidates = [other for other in self.correctable_words if other[0] == word[0]]
+        return find_nearest_key(word, candidates) or word
 
     def find_tags(self, phrase: Words) -> tuple[str, ...]:
         # Exact phrases come first because stems collide: "anime", "animals"; "musical", "music".
@@ -66,13 +78,8 @@ class Vocabulary:
         key = " ".join(phrase)
         if len(key) < MIN_FUZZY_KEY_LENGTH or self.is_common_phrase(phrase):
             return None
-        match = process.extractOne(
-            key,
-            list(values_by_key),
-            scorer=DamerauLevenshtein.distance,
-            score_cutoff=MAX_EDIT_DISTANCE,
-        )
-        return values_by_key[match[0]] if match else None
+        nearest_key = find_nearest_key(key, list(values_by_key))
+        return values_by_key[nearest_key] if nearest_key else None
 
     def is_common_phrase(self, phrase: Words) -> bool:
         """Return whether `phrase` is also ordinary English, as "up" and "about time" are."""
@@ -80,13 +87,21 @@ class Vocabulary:
         return len(stems) <= MAX_AMBIGUOUS_TITLE_WORD_COUNT and self.common_stems.issuperset(stems)
 
 
+def find_nearest_key(key: str, candidates: Sequence[str]) -> str | None:
+    match = process.extractOne(
+        key, candidates, scorer=DamerauLevenshtein.distance, score_cutoff=MAX_EDIT_DISTANCE
+    )
+    return match[0] if match else None
+
+
 def load_synonyms() -> dict[str, list[str]]:
     """Return the phrases that request each tag, in addition to the tag's own wording."""
-    return {
-        tag: phrases.split(",")
-        for path in sorted(DATA_DIRECTORY.glob("synonyms/*.yaml"))
-        for tag, phrases in yaml.safe_load(path.read_bytes()).items()
-    }
+    phrases_by_tag = defaultdict(list)
+    for path in sorted(DATA_DIRECTORY.glob("synonyms/*.yaml")):
+        for tags, phrases in yaml.safe_load(path.read_bytes()).items():
+            for tag in tags.split(", "):
+                phrases_by_tag[tag].extend(phrases.split(","))
+    return phrases_by_tag
 
 
 def index_tags(films: Sequence[CatalogFilm]) -> dict[Words, tuple[str, ...]]:
@@ -99,7 +114,27 @@ def index_tags(films: Sequence[CatalogFilm]) -> dict[Words, tuple[str, ...]]:
         tags_by_phrase[own_phrase].add(tag)
         for synonym in synonyms.get(tag, []):
             tags_by_phrase[split_words(synonym)].add(tag)
+    for surname, actor in index_actors(films).items():
+        tags_by_phrase.setdefault((surname,), {actor})
     return {phrase: tuple(sorted(tags)) for phrase, tags in tags_by_phrase.items()}
+
+
+def list_correctable_words(films: Sequence[CatalogFilm]) -> list[str]:
+    """Return the words of genres, moods, origins and actors' names."""
+    tags = {tag for film in films for tag in film.genres + film.moods + film.origins + film.actors}
+    words = {word for tag in tags for word in split_words(tag)}
+    return sorted(word for word in words if len(word) > MIN_CORRECTABLE_WORD_LENGTH)
+
+
+def index_actors(films: Sequence[CatalogFilm]) -> dict[str, str]:
+    """Map surnames to actors with several films. A shared surname maps to the most prolific."""
+    film_counts = Counter(name for film in films for name in film.actors)
+    reserved_surnames = AMBIGUOUS_SURNAMES.union(index_directors(films))
+    return {
+        split_words(actor)[-1]: actor
+        for actor, film_count in reversed(film_counts.most_common())
+        if film_count > 1 and split_words(actor)[-1] not in reserved_surnames
+    }
 
 
 def index_directors(films: Sequence[CatalogFilm]) -> dict[str, str]:

@@ -22,6 +22,12 @@ def parse_prompt(films):
         ("I love westerns", ["western"]),
         ("a western for Friday night", ["western"]),
         ("no happy ending", ["no easy comfort"]),
+        ("home sick", ["cozy", "feel-good"]),
+        ("like the Sopranos", ["gangster film", "the mafia"]),
+        ("una película de acción", ["action film"]),
+        ("a pyschological thriler", ["psychological thriller"]),
+        ("anything with dicaprio", ["Leonardo DiCaprio"]),
+        ("a stone cage", []),
     ],
 )
 def test_phrases_map_to_tags(parse_prompt, prompt, expected_tags):
@@ -36,6 +42,7 @@ def test_phrases_map_to_tags(parse_prompt, prompt, expected_tags):
         ("kurosawa's best", "Akira Kurosawa"),
         ("Kiyoshi Kurosawa", "Kiyoshi Kurosawa"),
         ("Wong Kar Wai", "Wong Kar-wai"),
+        ("Bergman", "Ingmar Bergman"),
         ("koreeda", "Hirokazu Kore-eda"),
         ("I like Scorcese", "Martin Scorsese"),
     ],
@@ -59,6 +66,7 @@ def test_word_that_is_also_a_surname_requests_no_director(parse_prompt, prompt):
         ("東京物語", ["Tokyo Story"]),
         ("like interstelar", ["Interstellar"]),
         ("cheer me up", []),
+        ("like Game of Thrones", []),
         ("films like them", []),
         ("movies about time travel", []),
         ("I like alien movies", []),

@@ -45,6 +45,10 @@ def test_example_results_have_enough_votes_to_show_a_rating(repeat_search, promp
     assert min(film.vote_count for film in repeat_search(prompt, 3)) >= 50
 
 
+def test_family_drama_example_starts_with_tokyo_story(get_films):
+    assert get_films(FAMILY_DRAMA_PROMPT)[0].title == "Tokyo Story"
+
+
 def test_requested_director_yields_only_that_filmography(repeat_search):
     directors = [film.director_credit for film in repeat_search(TARKOVSKY_PROMPT, 4)]
 

@@ -17,6 +17,8 @@
     thirty-odd floors and a stolen radio.
   influences: [Roderick Thorp's novel Nothing Lasts Forever, The Towering Inferno (1974)]
   movement: 1980s action cinema
+  legacy: >-
+    It set the pattern for a decade of action films: one ordinary hero, one sealed location.
   artwork: {scene: city, palette: ember}
   availability: studio
 
@@ -39,6 +41,7 @@
     can pour itself through bars.
   influences: [The Terminator (1984), The Wizard of Oz (1939)]
   movement: The digital effects revolution
+  legacy: Its liquid-metal villain convinced Hollywood that computers could create a character.
   artwork: {scene: road, palette: frost}
   availability: mainstream
 
@@ -61,6 +64,7 @@
     guru enough to jump out of a plane after him.
   influences: [Southern California surf culture]
   movement: 1990s action cinema
+  legacy: Its cop who falls for the gang became the blueprint for The Fast and the Furious.
   artwork: {scene: beach, palette: lagoon}
   availability: studio
 
@@ -83,7 +87,8 @@
     at the wheel lost her license for speeding.
   influences: [Runaway Train (1985), Die Hard (1988)]
   movement: High-concept action
-  artwork: {scene: bridge, palette: gold}
+  legacy: The leanest of Die Hard's descendants, it made Sandra Bullock a star.
+  artwork: {scene: city, palette: gold}
   availability: studio
 
 - id: 101
@@ -107,6 +112,7 @@
     Gary Oldman's Beethoven-loving cop wants her back.
   influences: [La Femme Nikita (1990), Gloria (1980)]
   movement: Cinéma du look
+  legacy: It brought glossy French action to New York and gave Natalie Portman her first film role.
   artwork: {scene: staircase, palette: gold}
   availability: arthouse
 
@@ -128,7 +134,8 @@
     impersonates the other, with doves.
   influences: [White Heat (1949), Seconds (1966)]
   movement: Heroic bloodshed in Hollywood
-  artwork: {scene: harbor, palette: crimson}
+  legacy: It is the fullest translation of John Woo's Hong Kong style into a Hollywood film.
+  artwork: {scene: corridor, palette: crimson}
   availability: studio
 
 - id: 36557
@@ -150,6 +157,7 @@
     makes mistakes and falls in love.
   influences: [Ian Fleming's novel, The Bourne Identity (2002)]
   movement: The franchise reboot
+  legacy: It restarted Bond from zero after twenty films and became a model for serious reboots.
   artwork: {scene: cafe, palette: midnight}
   availability: mainstream
 
@@ -173,6 +181,7 @@
     kills them. When the bullets run out, the silat begins.
   influences: [Die Hard (1988), Assault on Precinct 13 (1976), Pencak silat]
   movement: Indonesian action cinema
+  legacy: It put Indonesian action on the map and reset the standard for screen fighting.
   artwork: {scene: staircase, palette: moss}
   availability: independent
 
@@ -194,6 +203,7 @@
     goes very quiet.
   influences: [Point Blank (1967), John Woo, Le Cercle Rouge (1970)]
   movement: Gun fu
+  legacy: Made by former stuntmen, it brought long, legible takes back to American action.
   artwork: {scene: rain, palette: neon}
   availability: mainstream
 
@@ -217,7 +227,8 @@
     trucks are real, and so is the flame-throwing guitar.
   influences: [The General (1926), Stagecoach (1939)]
   movement: Australian action cinema
-  artwork: {scene: desert, palette: canyon}
+  legacy: It won six Oscars and became the yardstick for action staged in front of the camera.
+  artwork: {scene: road, palette: canyon}
   availability: independent
 
 - id: 353081
@@ -240,6 +251,7 @@
     skydive, a real helicopter and one really broken ankle.
   influences: [The 1966 television series, C'était un rendez-vous (1976)]
   movement: The practical-stunt blockbuster
+  legacy: It carries on Buster Keaton's tradition of the star who really does the stunt.
   artwork: {scene: mountains, palette: frost}
   availability: studio
 
@@ -262,5 +274,6 @@
     actors are really in the jets, and their faces show it.
   influences: [Top Gun (1986), The Dam Busters (1955)]
   movement: The legacy sequel
-  artwork: {scene: ocean, palette: dawn}
+  legacy: It was widely credited with bringing audiences back to theaters after the pandemic.
+  artwork: {scene: road, palette: dawn}
   availability: studio

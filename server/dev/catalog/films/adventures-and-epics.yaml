@@ -10,13 +10,15 @@
   moods: [epic, beautiful, classic]
   themes: [identity, the First World War, a change of character]
   settings: [in the desert]
-  features: [sweeping landscapes, striking photography, a true story behind it, a memorable soundtrack]
+  features: [sweeping landscapes, striking photography, a true story behind it,
+    a memorable soundtrack, a Best Picture Oscar]
   actors: [Peter O'Toole, Omar Sharif]
   description: >-
     An odd British lieutenant crosses an uncrossable desert and begins to believe his own legend. A
     blown-out match becomes a sunrise.
   influences: [T. E. Lawrence's Seven Pillars of Wisdom, The Searchers (1956)]
   movement: The widescreen epic
+  legacy: It won seven Oscars and is still the epic that other epics are compared with.
   artwork: {scene: desert, palette: dawn}
   availability: classics
 
@@ -41,6 +43,7 @@
     were on those rafts.
   influences: [Gaspar de Carvajal's chronicle, The life of Lope de Aguirre]
   movement: New German Cinema
+  legacy: The first of five Herzog and Kinski films, it left a clear mark on Apocalypse Now.
   artwork: {scene: jungle, palette: sepia}
   availability: classics
 
@@ -62,6 +65,7 @@
     book. Plagues follow, cheerfully.
   influences: [The Mummy (1932), Raiders of the Lost Ark (1981), Jason and the Argonauts (1963)]
   movement: The pulp adventure revival
+  legacy: It turned one of Universal's old monsters into a swashbuckling franchise.
   artwork: {scene: desert, palette: ember}
   availability: studio
 
@@ -77,13 +81,14 @@
   moods: [epic, exciting, violent]
   themes: [revenge]
   settings: [in the ancient world, in Rome]
-  features: [a memorable villain, a memorable soundtrack, graphic violence]
+  features: [a memorable villain, a memorable soundtrack, graphic violence, a Best Picture Oscar]
   actors: [Russell Crowe, Joaquin Phoenix]
   description: >-
     A betrayed general is sold as a slave and fights his way back to Rome. To reach the emperor he
     must first win the crowd.
   influences: [The Fall of the Roman Empire (1964), Spartacus (1960), Gérôme's painting Pollice Verso]
   movement: The sword-and-sandal revival
+  legacy: It won Best Picture and revived the Roman epic after some thirty-five years.
   artwork: {scene: arena, palette: canyon}
   availability: independent
 
@@ -105,6 +110,7 @@
     grieve for a volleyball.
   influences: [Robinson Crusoe]
   movement: The survival film
+  legacy: It showed that a blockbuster could rest on one actor and long stretches of silence.
   artwork: {scene: beach, palette: lagoon}
   availability: independent
 
@@ -121,12 +127,13 @@
   moods: [epic, magical, exciting, moving]
   themes: [a quest, friendship, courage, magic]
   features: [sweeping landscapes, a memorable soundtrack, a literary source]
-  actors: [Elijah Wood, Ian McKellen, Viggo Mortensen]
+  actors: [Elijah Wood, Ian McKellen, Viggo Mortensen, Cate Blanchett]
   description: >-
     A hobbit inherits a ring and must walk it to the one place where it can be destroyed. Eight
     companions go with him, across what feels like a real world.
   influences: [J. R. R. Tolkien's novel, Alan Lee's and John Howe's illustrations, Ray Harryhausen]
   movement: Epic fantasy
+  legacy: Shot together with its two sequels, it made Hollywood take fantasy seriously.
   artwork: {scene: mountains, palette: meadow}
   availability: mainstream
 
@@ -149,6 +156,7 @@
     and his surgeon play duets and quarrel about beetles.
   influences: [Patrick O'Brian's novels, The career of Thomas Cochrane]
   movement: The seafaring epic
+  legacy: Nominated for ten Oscars, it is the standard for accuracy in films about the age of sail.
   artwork: {scene: ocean, palette: dusk}
   availability: studio
 
@@ -170,6 +178,7 @@
     frightening as her stepfather.
   influences: [The Spirit of the Beehive (1973), Francisco Goya, Arthur Rackham]
   movement: Dark fantasy
+  legacy: Its three Oscars helped establish the fairy tale as a form for adults.
   artwork: {scene: forest, palette: cosmos}
   availability: arthouse
 
@@ -191,6 +200,7 @@
     entirely in Yucatec Maya.
   influences: [The Popol Vuh, The Naked Prey (1965)]
   movement: The chase film
+  legacy: It is a rare Hollywood release with an Indigenous cast and no English at all.
   artwork: {scene: jungle, palette: ember}
   availability: mainstream
 
@@ -212,6 +222,7 @@
     impossible locations are all real.
   influences: [Yo Ho Ho (1981), The Color of Pomegranates (1969)]
   movement: Visionary fantasy
+  legacy: Largely paid for by its director, it went from box-office failure to cult treasure.
   artwork: {scene: desert, palette: lagoon}
   availability: mainstream
 
@@ -235,6 +246,7 @@
     library, the city is choosing sides.
   influences: [The life of Hypatia, Carl Sagan's Cosmos]
   movement: The historical epic
+  legacy: A rare ancient epic with a scientist for a hero, it won seven Goya Awards.
   artwork: {scene: harbor, palette: dawn}
   availability: independent
 
@@ -257,5 +269,6 @@
     back for twenty years.
   influences: [David Grann's book, David Lean, Henri Rousseau]
   movement: The classical adventure revival
+  legacy: Shot on 35 mm in the jungle, it revives the explorer epic while doubting the empire.
   artwork: {scene: jungle, palette: sepia}
   availability: studio

@@ -17,6 +17,7 @@
     differently. Every version flatters the teller.
   influences: [Ryūnosuke Akutagawa's story In a Grove, Silent cinema]
   movement: Golden age of Japanese cinema
+  legacy: Its Golden Lion at Venice opened Western screens to Japanese cinema.
   artwork: {scene: forest, palette: noir}
   availability: classics
 
@@ -39,6 +40,7 @@
     drink, then company, then one small useful thing.
   influences: [Tolstoy's The Death of Ivan Ilyich]
   movement: Postwar Japanese humanism
+  legacy: Kurosawa's best-loved modern-day story was remade seventy years later as Living.
   artwork: {scene: snow, palette: dusk}
   availability: classics
 
@@ -61,7 +63,8 @@
     battle in the mud you know every fence, field and face.
   influences: [John Ford, Leo Tolstoy]
   movement: Golden age of Japanese cinema
-  artwork: {scene: battlefield, palette: dawn}
+  legacy: Most films about assembling a team descend from it, starting with The Magnificent Seven.
+  artwork: {scene: procession, palette: dawn}
   availability: classics
 
 - id: 11878
@@ -83,6 +86,7 @@
     climbs the fire tower to enjoy the view.
   influences: [The Glass Key (1942), John Ford's westerns]
   movement: Chanbara, the sword-fight film
+  legacy: Remade without permission as A Fistful of Dollars, it set off the spaghetti western.
   artwork: {scene: road, palette: sepia}
   availability: classics
 
@@ -105,6 +109,7 @@
     agonized living room opens out into a citywide manhunt.
   influences: [Ed McBain's novel King's Ransom]
   movement: Japanese noir
+  legacy: It remains a model for the police procedural, and for thrillers about rich and poor.
   artwork: {scene: train, palette: frost}
   availability: classics
 
@@ -127,5 +132,6 @@
     and blue pour across the volcanic slopes in reply.
   influences: [Shakespeare's King Lear, Noh theater, The legend of Mōri Motonari]
   movement: Jidaigeki, the Japanese period film
-  artwork: {scene: castle, palette: crimson}
+  legacy: Kurosawa's last epic was the most expensive Japanese film made up to that time.
+  artwork: {scene: procession, palette: crimson}
   availability: independent

@@ -16,6 +16,7 @@
     wine-cellar key and a dwindling champagne supply do the rest.
   influences: [John Taintor Foote's story The Song of the Dragon, German Expressionism]
   movement: Film noir
+  legacy: François Truffaut thought it the very essence of Hitchcock.
   artwork: {scene: staircase, palette: dusk}
   availability: classics
 
@@ -38,6 +39,7 @@
     in what looks like a single shot as the sun goes down.
   influences: [Patrick Hamilton's play, The Leopold and Loeb case]
   movement: Chamber thriller
+  legacy: Hitchcock's first color film is the ancestor of one-shot films like Birdman and 1917.
   artwork: {scene: city, palette: crimson}
   availability: classics
 
@@ -59,6 +61,8 @@
     neighbor's wife stops appearing.
   influences: [Cornell Woolrich's story It Had to Be Murder, Lev Kuleshov's editing experiments]
   movement: Classical Hollywood suspense
+  legacy: >-
+    It is the classic film about watching, reworked in everything from Body Double to Disturbia.
   artwork: {scene: window, palette: dawn}
   availability: classics
 
@@ -80,6 +84,7 @@
     sees. The mystery matters less than what he does afterward.
   influences: [Boileau-Narcejac's novel D'entre les morts, Wagner's Tristan und Isolde]
   movement: Classical Hollywood suspense
+  legacy: In 2012 it ended Citizen Kane's fifty years at the top of the Sight and Sound poll.
   artwork: {scene: bridge, palette: canyon}
   availability: classics
 
@@ -101,6 +106,7 @@
     crop duster, a night train and a great deal of flirting.
   influences: [The 39 Steps (1935), John Buchan]
   movement: Classical Hollywood suspense
+  legacy: It drew the blueprint for the Bond films three years before Dr. No.
   artwork: {scene: field, palette: dawn}
   availability: classics
 
@@ -122,5 +128,6 @@
     the motel makes her a sandwich and talks about his mother.
   influences: [Robert Bloch's novel, Les Diaboliques (1955)]
   movement: The birth of modern horror
+  legacy: It moved horror from the castle to the roadside and prepared the way for the slasher.
   artwork: {scene: house, palette: noir}
   availability: horror

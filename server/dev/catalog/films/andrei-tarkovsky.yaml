@@ -16,6 +16,7 @@
     all that is left of being a child.
   influences: [Vladimir Bogomolov's story Ivan, The Cranes Are Flying (1957)]
   movement: Cinema of the Soviet Thaw
+  legacy: Tarkovsky's first feature won the Golden Lion, and Ingmar Bergman's lasting admiration.
   artwork: {scene: battlefield, palette: noir}
   availability: classics
 
@@ -38,6 +39,7 @@
     chapter in which a boy casts a giant bell is a film in itself.
   influences: [Russian icon painting, Pieter Bruegel the Elder, Akira Kurosawa]
   movement: Soviet poetic cinema
+  legacy: Held back for years by Soviet censors, it now stands among the great films about art.
   artwork: {scene: procession, palette: sepia}
   availability: classics
 
@@ -60,6 +62,7 @@
     there. The planet below seems to be studying his conscience.
   influences: [Stanisław Lem's novel, Pieter Bruegel the Elder, J. S. Bach]
   movement: Soviet poetic cinema
+  legacy: It won the Grand Prix at Cannes and is often seen as the inward-looking answer to 2001.
   artwork: {scene: planet, palette: cosmos}
   availability: arthouse
 
@@ -82,6 +85,7 @@
     his mother waiting on a fence. Let it wash over you before you try to solve it.
   influences: [Arseny Tarkovsky's poems, Leonardo da Vinci, J. S. Bach]
   movement: Soviet poetic cinema
+  legacy: Barely released at home, it became a touchstone for filmmakers working from memory.
   artwork: {scene: field, palette: gold}
   availability: independent
 
@@ -103,6 +107,7 @@
     wish. Wet grass and rusting metal have never felt so dangerous.
   influences: [Roadside Picnic by Arkady and Boris Strugatsky, Robert Bresson, Fyodor Dostoevsky]
   movement: Soviet poetic cinema
+  legacy: Its Zone shaped how films, novels and games have pictured abandoned places ever since.
   artwork: {scene: forest, palette: moss}
   availability: classics
 
@@ -125,6 +130,7 @@
     man carrying a candle becomes almost unbearably tense.
   influences: [Arseny Tarkovsky's poems, Piero della Francesca]
   movement: Slow cinema
+  legacy: It was the first feature Tarkovsky made outside the Soviet Union, and he never went back.
   artwork: {scene: rain, palette: dusk}
   availability: arthouse
 
@@ -147,5 +153,6 @@
     Tarkovsky's last film was shot by Bergman's cameraman, Sven Nykvist.
   influences: [Ingmar Bergman, Leonardo's Adoration of the Magi, J. S. Bach]
   movement: Slow cinema
+  legacy: It won the Grand Prix at Cannes months before Tarkovsky died.
   artwork: {scene: house, palette: ember}
   availability: arthouse

@@ -16,6 +16,7 @@
     fruit drops becomes the most precious thing in the world.
   influences: [Akiyuki Nosaka's story, Italian neorealism]
   movement: Studio Ghibli
+  legacy: First shown on a double bill with Totoro, it proved that animation could carry tragedy.
   artwork: {scene: field, palette: midnight}
   availability: mainstream
 
@@ -38,6 +39,7 @@
     no villain, only acorns, umbrellas and a bus that is also a cat.
   influences: [Kenji Miyazawa's stories, The countryside of Sayama Hills]
   movement: Studio Ghibli
+  legacy: It gave Studio Ghibli its logo, and children's films a model that needs no conflict.
   artwork: {scene: rain, palette: meadow}
   availability: mainstream
 
@@ -60,6 +62,7 @@
     is drawn by hand down to the last lit window.
   influences: [Tetsujin 28-go, Moebius]
   movement: Japanese cyberpunk
+  legacy: More than any other film, it opened the West to anime made for adults.
   artwork: {scene: road, palette: crimson}
   availability: mainstream
 
@@ -82,6 +85,7 @@
     Her great adversary turns out to be burnout.
   influences: [Eiko Kadono's novel, The streets of Visby and Stockholm]
   movement: Studio Ghibli
+  legacy: It was Studio Ghibli's first big box-office hit.
   artwork: {scene: rooftops, palette: dawn}
   availability: mainstream
 
@@ -103,6 +107,7 @@
     pig than a fascist, and he says so.
   influences: [Antoine de Saint-Exupéry, Roald Dahl's flying stories]
   movement: Studio Ghibli
+  legacy: Planned as a short for airline passengers, it grew into Miyazaki's love letter to flight.
   artwork: {scene: ocean, palette: canyon}
   availability: mainstream
 
@@ -124,6 +129,7 @@
     the canals, wondering how much of her is still her.
   influences: [Masamune Shirow's manga, Blade Runner (1982), The streets of Hong Kong]
   movement: Japanese cyberpunk
+  legacy: It is a cornerstone of cyberpunk and an acknowledged source of The Matrix.
   artwork: {scene: city, palette: dusk}
   availability: mainstream
 
@@ -145,6 +151,7 @@
     felling the trees is also the kindest leader her people have known.
   influences: [Shinto animism, The forests of Yakushima, John Ford's westerns]
   movement: Studio Ghibli
+  legacy: It broke Japan's box-office record and introduced many Western viewers to Miyazaki.
   artwork: {scene: forest, palette: lagoon}
   availability: mainstream
 
@@ -166,6 +173,7 @@
     set, dream and life get harder and harder to spot.
   influences: [Yoshikazu Takeuchi's novel, Slaughterhouse-Five (1972)]
   movement: Psychological anime
+  legacy: Satoshi Kon's first feature showed that anime could do the psychological thriller.
   artwork: {scene: stage, palette: frost}
   availability: mainstream
 
@@ -187,6 +195,7 @@
     holds a new creature, and the quietest scene is a train ride over water.
   influences: [Shinto folklore, Sachiko Kashiwaba's The Village Beyond the Mist]
   movement: Studio Ghibli
+  legacy: It won both the Golden Bear and the Oscar, and took Ghibli to a worldwide audience.
   artwork: {scene: bridge, palette: crimson}
   availability: mainstream
 
@@ -208,6 +217,7 @@
     housekeeper to a vain wizard whose home walks on iron legs.
   influences: [Diana Wynne Jones's novel, Albert Robida's illustrations]
   movement: Studio Ghibli
+  legacy: Miyazaki turned a British children's novel into his protest against the Iraq War.
   artwork: {scene: castle, palette: candy}
   availability: mainstream
 
@@ -229,5 +239,6 @@
     notes. Overhead, a comet gets brighter every night.
   influences: [Ono no Komachi's poetry, The Heian tale Torikaebaya]
   movement: Contemporary anime romance
+  legacy: Its worldwide success showed that anime had a blockbuster director beyond Ghibli.
   artwork: {scene: staircase, palette: cosmos}
   availability: mainstream

@@ -17,6 +17,7 @@
     falls asleep, and the buildings move.
   influences: [Metropolis (1927), The Maltese Falcon (1941), The Twilight Zone]
   movement: Tech noir
+  legacy: It questioned reality a year before The Matrix, which reused some of its sets.
   artwork: {scene: rooftops, palette: moss}
   availability: studio
 
@@ -39,6 +40,7 @@
     days. Meanwhile a jet engine lands in his bedroom.
   influences: [Stephen Hawking's A Brief History of Time, David Lynch, Graham Greene's The Destructors]
   movement: Suburban Gothic
+  legacy: A flop in theaters, it became one of the defining cult films of the DVD era.
   artwork: {scene: suburb, palette: dusk}
   availability: independent
 
@@ -59,6 +61,7 @@
     down to explain, and you will want a diagram.
   influences: [All the President's Men (1976), Feynman diagrams]
   movement: Microbudget science fiction
+  legacy: Made for about $7,000, it won Sundance and set the bar for rigorous time travel.
   artwork: {scene: suburb, palette: noir}
   availability: independent
 
@@ -80,6 +83,7 @@
     woman. The nebulae are chemical reactions, filmed in close-up.
   influences: [Maya mythology, The Book of Genesis]
   movement: Metaphysical cinema
+  legacy: It divided critics on release and has since gathered a devoted following.
   artwork: {scene: forest, palette: gold}
   availability: independent
 
@@ -101,6 +105,7 @@
     the evening by the fire trying to catch him out.
   influences: [Jerome Bixby's Star Trek episode Requiem for Methuselah]
   movement: Chamber science fiction
+  legacy: It found its audience through file sharing, for which its producer publicly gave thanks.
   artwork: {scene: window, palette: ember}
   availability: independent
 
@@ -123,6 +128,7 @@
     someone in a crashed rover.
   influences: [Silent Running (1972), Outland (1981), '2001: A Space Odyssey (1968)']
   movement: Independent science fiction
+  legacy: Built with miniatures, it helped revive small-scale science fiction of ideas.
   artwork: {scene: planet, palette: noir}
   availability: independent
 
@@ -144,6 +150,7 @@
     they are still the good guys.
   influences: [Cormac McCarthy's novel, Bicycle Thieves (1948)]
   movement: Post-apocalyptic realism
+  legacy: It stands apart from other end-of-the-world films by refusing them their adventure.
   artwork: {scene: road, palette: noir}
   availability: studio
 
@@ -165,6 +172,7 @@
     everyone else panics, she grows calm.
   influences: [Wagner's Tristan und Isolde, Andrei Tarkovsky, Millais's Ophelia]
   movement: European art cinema
+  legacy: It turned the disaster film inward and won Kirsten Dunst Best Actress at Cannes.
   artwork: {scene: planet, palette: frost}
   availability: arthouse
 
@@ -186,7 +194,8 @@
     every door handle.
   influences: [The 2003 SARS outbreak, 1970s disaster films]
   movement: Hyperlink cinema
-  artwork: {scene: procession, palette: frost}
+  legacy: Praised by epidemiologists, it found a huge second audience in 2020.
+  artwork: {scene: city, palette: frost}
   availability: independent
 
 - id: 220289
@@ -207,6 +216,7 @@
     lit, and it looks familiar.
   influences: [The Twilight Zone, Schrödinger's cat]
   movement: Microbudget science fiction
+  legacy: Largely improvised in its director's home, it is a model of no-budget science fiction.
   artwork: {scene: house, palette: midnight}
   availability: independent
 
@@ -228,7 +238,8 @@
     her eyes, a shopping mall is the strangest place on Earth.
   influences: [Michel Faber's novel, Hidden-camera documentary]
   movement: Art-house science fiction
-  artwork: {scene: car, palette: cosmos}
+  legacy: It split its first audiences, then landed near the top of many best-of-decade lists.
+  artwork: {scene: forest, palette: cosmos}
   availability: independent
 
 - id: 264660
@@ -249,5 +260,6 @@
     power cut, she tells him not to trust the boss.
   influences: [Frankenstein, The Turing test, Murray Shanahan's Embodiment and the Inner Life]
   movement: Chamber science fiction
+  legacy: A small film that beat Star Wars to an effects Oscar, it is now a fixture of AI debates.
   artwork: {scene: corridor, palette: frost}
   availability: studio

@@ -17,6 +17,7 @@
     It is a party until it is not.
   influences: [The 1986 Howard Beach attack, The Night of the Hunter (1955)]
   movement: New Black Cinema
+  legacy: A landmark of American film about race, it cleared the way for a wave of Black directors.
   artwork: {scene: cafe, palette: crimson}
   availability: mainstream
 
@@ -38,7 +39,8 @@
     they drive, the more awake they feel.
   influences: [Butch Cassidy and the Sundance Kid (1969), Badlands (1973)]
   movement: The feminist road movie
-  artwork: {scene: car, palette: gold}
+  legacy: It handed the outlaw road movie to women and won Callie Khouri a screenplay Oscar.
+  artwork: {scene: road, palette: gold}
   availability: studio
 
 - id: 104
@@ -60,7 +62,8 @@
     accept it and starts again.
   influences: [Blind Chance (1987), Berlin techno]
   movement: Post-reunification German cinema
-  artwork: {scene: bridge, palette: crimson}
+  legacy: It brought video-game logic to the screen and German film back to a world audience.
+  artwork: {scene: rooftops, palette: crimson}
   availability: independent
 
 - id: 334
@@ -82,6 +85,7 @@
     you for the weather.
   influences: [Short Cuts (1993), Aimee Mann's songs, Charles Fort]
   movement: Hyperlink cinema
+  legacy: It won the Golden Bear and pushed the Altman-style ensemble film to operatic scale.
   artwork: {scene: rain, palette: cosmos}
   availability: independent
 
@@ -103,6 +107,7 @@
     starts to move a little late.
   influences: [Dostoevsky's The Double, Repulsion (1965), Swan Lake]
   movement: Psychological horror
+  legacy: It crossed the backstage ballet film with body horror and won Natalie Portman an Oscar.
   artwork: {scene: stage, palette: moss}
   availability: independent
 
@@ -123,6 +128,7 @@
     week passes, and it is plenty.
   influences: [William Carlos Williams, Ron Padgett's poems]
   movement: American minimalism
+  legacy: It distills thirty years of Jim Jarmusch's films about the moments other films skip.
   artwork: {scene: bridge, palette: meadow}
   availability: studio
 
@@ -144,6 +150,7 @@
     illusions. He has never felt better.
   influences: [Taxi Driver (1976), The King of Comedy (1982), The Man Who Laughs (1928)]
   movement: New Hollywood revival
+  legacy: It was the first comic-book film to win the Golden Lion at Venice.
   artwork: {scene: staircase, palette: canyon}
   availability: independent
 
@@ -166,6 +173,7 @@
     panic attack with a faulty door buzzer.
   influences: [Robert Altman, The Safdies' father's stories of the Diamond District]
   movement: New York street realism
+  legacy: It revived the frayed New York film of the 1970s and changed minds about Adam Sandler.
   artwork: {scene: corridor, palette: neon}
   availability: mainstream
 
@@ -181,13 +189,14 @@
   genres: [courtroom drama, drama, mystery]
   moods: [tense, thought-provoking, realistic, recent]
   themes: [marriage, truth, writers]
-  features: [a strong female lead, sharp dialogue]
+  features: [a strong female lead, sharp dialogue, a Palme d'Or]
   actors: [Sandra Hüller]
   description: >-
     A novelist's husband is found dead in the snow below their chalet. With little evidence to
     examine, the court puts their marriage on trial.
   influences: [Anatomy of a Murder (1959), The Amanda Knox case]
   movement: Contemporary French cinema
+  legacy: It made Justine Triet the third woman to direct a Palme d'Or winner.
   artwork: {scene: snow, palette: crimson}
   availability: arthouse
 
@@ -211,6 +220,7 @@
     and it is enormously romantic.
   influences: [Charlie Chaplin, Robert Bresson, Yasujirō Ozu]
   movement: Finnish deadpan
+  legacy: A late addition to Kaurismäki's Proletariat Trilogy, it won the Jury Prize at Cannes.
   artwork: {scene: cafe, palette: moss}
   availability: arthouse
 
@@ -233,5 +243,6 @@
     noon. He may have worked something out.
   influences: [Yasujirō Ozu, The Tokyo Toilet project]
   movement: Slow cinema
+  legacy: Wenders's tribute to Ozu was Japan's first Oscar entry by a non-Japanese director.
   artwork: {scene: forest, palette: gold}
   availability: arthouse

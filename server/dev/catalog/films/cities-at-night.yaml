@@ -10,13 +10,14 @@
   moods: [gritty, dark, disturbing]
   themes: [loneliness, city life, madness]
   settings: [in New York, largely after dark]
-  features: [a neon glow, an antihero, an unreliable point of view, graphic violence]
+  features: [a neon glow, an antihero, an unreliable point of view, graphic violence, a Palme d'Or]
   actors: [Robert De Niro, Jodie Foster]
   description: >-
     A sleepless veteran drives a cab through steaming New York streets and writes down what he
     thinks of them. Bernard Herrmann's last score makes the rot sound seductive.
   influences: [The Searchers (1956), Pickpocket (1959), Dostoevsky's Notes from Underground]
   movement: New Hollywood
+  legacy: It won the Palme d'Or, and nearly every film about an urban loner is in its debt.
   artwork: {scene: rain, palette: ember}
   availability: studio
 
@@ -39,6 +40,7 @@
     the Vangelis score have defined the future ever since.
   influences: [Philip K. Dick, Metropolis (1927), Edward Hopper's Nighthawks]
   movement: Cyberpunk
+  legacy: A disappointment in 1982, it went on to give cyberpunk its look.
   artwork: {scene: city, palette: lagoon}
   availability: studio
 
@@ -54,13 +56,14 @@
   moods: [melancholy, slow, quiet, moving, beautiful]
   themes: [redemption, family, loneliness, fatherhood]
   settings: [in the desert]
-  features: [striking photography, sweeping landscapes, a memorable soundtrack]
+  features: [striking photography, sweeping landscapes, a memorable soundtrack, a Palme d'Or]
   actors: [Harry Dean Stanton, Nastassja Kinski]
   description: >-
     A man walks out of the desert after four years and will not say where he has been. Ry Cooder's
     slide guitar follows him back to his son, and on to Houston.
   influences: [Sam Shepard's Motel Chronicles, The Searchers (1956), Edward Hopper]
   movement: New German Cinema
+  legacy: It won the Palme d'Or and remains the great European vision of the American West.
   artwork: {scene: road, palette: canyon}
   availability: arthouse
 
@@ -84,7 +87,8 @@
     revenge, or he may only want to be noticed.
   influences: [Rebel Without a Cause (1955), The 400 Blows (1959), The legend of Nezha]
   movement: Taiwan's Second New Wave
-  artwork: {scene: fairground, palette: crimson}
+  legacy: Tsai Ming-liang's first feature began his lifelong partnership with Lee Kang-sheng.
+  artwork: {scene: city, palette: crimson}
   availability: arthouse
 
 - id: 153
@@ -106,6 +110,7 @@
     karaoke, and a closeness that neither can name.
   influences: [In the Mood for Love (2000), L'Avventura (1960), The Big Sleep (1946)]
   movement: American independent cinema
+  legacy: It made Sofia Coppola the first American woman nominated for the directing Oscar.
   artwork: {scene: window, palette: cosmos}
   availability: mainstream
 
@@ -128,6 +133,7 @@
     catch the strange orange glow of the Los Angeles sky.
   influences: [Heat (1995), Jean-Pierre Melville]
   movement: Digital neo-noir
+  legacy: It was among the first studio films to use digital video for a look of its own.
   artwork: {scene: bridge, palette: frost}
   availability: independent
 
@@ -149,6 +155,7 @@
     sister. It is seen entirely through his eyes, strobes and all.
   influences: [The Tibetan Book of the Dead, '2001: A Space Odyssey (1968)', Lady in the Lake (1947)]
   movement: New French Extremity
+  legacy: It took the first-person camera further than almost any feature before it.
   artwork: {scene: corridor, palette: cosmos}
   availability: independent
 
@@ -171,6 +178,7 @@
     words. Then he does a favor for the family next door.
   influences: [The Driver (1978), Le Samouraï (1967), Grimms' fairy tales]
   movement: Neon noir
+  legacy: It won Best Director at Cannes and helped start a decade of neon and synthesizers.
   artwork: {scene: car, palette: midnight}
   availability: independent
 
@@ -186,12 +194,13 @@
   moods: [tender, melancholy, thought-provoking, bittersweet]
   themes: [loneliness, artificial intelligence, love, city life, heartbreak]
   features: [striking photography, a memorable soundtrack]
-  actors: [Joaquin Phoenix, Scarlett Johansson]
+  actors: [Joaquin Phoenix, Scarlett Johansson, Amy Adams]
   description: >-
     A man who writes other people's love letters falls for the voice of his operating system. The
     film takes them both seriously, in a future of soft reds and high waistbands.
   influences: [Rinko Kawauchi's photographs, Crimes and Misdemeanors (1989)]
   movement: Humanist science fiction
+  legacy: It won a screenplay Oscar and became the reference for how we talk to machines.
   artwork: {scene: rooftops, palette: candy}
   availability: mainstream
 
@@ -214,5 +223,6 @@
     entirely in business-seminar slogans, and he learns fast.
   influences: [Weegee's crime photographs, The King of Comedy (1982)]
   movement: Los Angeles neo-noir
+  legacy: It carries the media satire of Ace in the Hole and Network into the freelance age.
   artwork: {scene: road, palette: noir}
   availability: independent

@@ -17,6 +17,8 @@
     chief on their trail is unfailingly nice and misses nothing.
   influences: [The Coens' Minnesota upbringing, James M. Cain]
   movement: Neo-noir
+  legacy: >-
+    It moved film noir into snow and daylight, won two Oscars and inspired a television series.
   artwork: {scene: snow, palette: frost}
   availability: studio
 
@@ -33,13 +35,14 @@
   themes: [mistaken identity, friendship, a kidnapping]
   settings: [in Los Angeles]
   features: [a cult following, sharp dialogue, details that reward a second viewing]
-  actors: [Jeff Bridges, John Goodman]
+  actors: [Jeff Bridges, John Goodman, Julianne Moore]
   description: >-
     All the Dude wants is compensation for his rug. He gets nihilists, a ransom and a bowling
     partner who relates everything to Vietnam.
   influences: [Raymond Chandler, The Long Goodbye (1973), Busby Berkeley]
   movement: Stoner noir
-  artwork: {scene: arena, palette: neon}
+  legacy: Shrugged at on release, it became a cult with its own festival and its own religion.
+  artwork: {scene: car, palette: neon}
   availability: studio
 
 - id: 134
@@ -61,6 +64,7 @@
     record. Their leader's main concern is hair pomade.
   influences: [Homer's Odyssey, Sullivan's Travels (1941)]
   movement: Southern picaresque
+  legacy: It pioneered digital color grading, and its soundtrack set off a roots-music revival.
   artwork: {scene: field, palette: sepia}
   availability: studio
 
@@ -76,14 +80,16 @@
   moods: [tense, bleak, violent, dark]
   themes: [fate, greed, hitmen]
   settings: [in the desert]
-  features: [a memorable villain, no easy comfort, a literary source, graphic violence, sweeping landscapes]
-  actors: [Javier Bardem, Josh Brolin, Tommy Lee Jones]
+  features: [a memorable villain, no easy comfort, a literary source, graphic violence,
+    sweeping landscapes, a Best Picture Oscar]
+  actors: [Javier Bardem, Josh Brolin, Tommy Lee Jones, Woody Harrelson]
   description: >-
     A hunter walks away from a desert massacre with two million dollars. There is almost no music,
     so you can hear the man who is coming for it.
   influences: [Cormac McCarthy's novel, Sam Peckinpah]
   movement: Neo-western
-  artwork: {scene: desert, palette: ember}
+  legacy: It won Best Picture and is the film that modern westerns are measured against.
+  artwork: {scene: road, palette: ember}
   availability: studio
 
 - id: 4944
@@ -98,12 +104,14 @@
   moods: [absurd, funny, dark]
   themes: [plans gone wrong, espionage, greed]
   features: [an ensemble cast, interlocking stories, graphic violence]
-  actors: [Frances McDormand, Brad Pitt, George Clooney]
+  actors: [Frances McDormand, Brad Pitt, George Clooney, Tilda Swinton]
   description: >-
     Two gym employees find a dull memoir and mistake it for state secrets. Even the CIA, following
     along, cannot work out what anyone wants.
   influences: [Advise & Consent (1962), Tony Scott's spy thrillers]
   movement: Screwball espionage
+  legacy: >-
+    The Coens followed their Best Picture winner by turning the Washington thriller into farce.
   artwork: {scene: suburb, palette: crimson}
   availability: mainstream
 
@@ -126,5 +134,6 @@
     has no winter coat and someone else's cat.
   influences: [Dave Van Ronk's memoir The Mayor of MacDougal Street]
   movement: American independent cinema
+  legacy: It won the Grand Prix at Cannes by turning the rise-to-fame music film inside out.
   artwork: {scene: stage, palette: moss}
   availability: studio

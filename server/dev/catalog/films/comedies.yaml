@@ -18,6 +18,7 @@
     constitutional theory. Mind the rabbit.
   influences: [Arthurian legend, The Goon Show, Pier Paolo Pasolini]
   movement: British surreal comedy
+  legacy: Funded partly by rock bands, it became one of the most quoted comedies ever made.
   artwork: {scene: castle, palette: gold}
   availability: independent
 
@@ -39,6 +40,7 @@
     seconds, and nobody on screen has noticed one.
   influences: [Zero Hour! (1957), Airport 1975 (1974), Mad magazine]
   movement: The spoof
+  legacy: It set the rules of the modern spoof and gave Leslie Nielsen a second career.
   artwork: {scene: mountains, palette: meadow}
   availability: studio
 
@@ -60,6 +62,7 @@
     stage, and the amplifiers go to eleven.
   influences: [The Last Waltz (1978), Dont Look Back (1967)]
   movement: The mockumentary
+  legacy: It established the mockumentary, the form later taken up by The Office.
   artwork: {scene: stage, palette: ember}
   availability: studio
 
@@ -81,6 +84,7 @@
     he tries being a decent person.
   influences: [Anne Rice's The Vampire Lestat, It's a Wonderful Life (1946)]
   movement: High-concept comedy
+  legacy: It made the time loop a genre, and its title an everyday expression.
   artwork: {scene: snow, palette: candy}
   availability: independent
 
@@ -102,6 +106,7 @@
     printer gets what it deserves.
   influences: [Mike Judge's Milton cartoons]
   movement: Workplace satire
+  legacy: Ignored in theaters, it became the classic comedy of cubicle life on home video.
   artwork: {scene: office, palette: lagoon}
   availability: studio
 
@@ -124,6 +129,7 @@
     involves his mum, his ex and the pub.
   influences: [Dawn of the Dead (1978), An American Werewolf in London (1981)]
   movement: British genre comedy
+  legacy: It opened Edgar Wright's Cornetto trilogy and set the standard for zombie comedy.
   artwork: {scene: suburb, palette: crimson}
   availability: mainstream
 
@@ -146,6 +152,7 @@
     real. What they agree with is the joke.
   influences: [Da Ali G Show, Peter Sellers]
   movement: Prank satire
+  legacy: It took the hidden prank to feature length and earned an Oscar nomination for its script.
   artwork: {scene: road, palette: lagoon}
   availability: independent
 
@@ -167,7 +174,8 @@
     rate. Every throwaway line comes back in the last half hour.
   influences: [Point Break (1991), The Wicker Man (1973), Agatha Christie]
   movement: British genre comedy
-  artwork: {scene: car, palette: frost}
+  legacy: The middle film of the Cornetto trilogy is a favorite lesson in editing for laughs.
+  artwork: {scene: suburb, palette: frost}
   availability: studio
 
 - id: 8363
@@ -188,6 +196,7 @@
     McLovin. Under the filth, they are scared of saying goodbye.
   influences: [American Graffiti (1973), Dazed and Confused (1993)]
   movement: The Apatow school
+  legacy: It renewed the one-night teen comedy and gave Emma Stone her first film role.
   artwork: {scene: suburb, palette: gold}
   availability: studio
 
@@ -210,6 +219,7 @@
     into coins.
   influences: [Bryan Lee O'Malley's comics, Nintendo games]
   movement: Comic-book cinema
+  legacy: A box-office flop turned cult favorite, it found a film grammar for comics and games.
   artwork: {scene: arena, palette: neon}
   availability: studio
 
@@ -231,6 +241,7 @@
     a disaster for the ages.
   influences: [The Groundlings' improvised comedy]
   movement: The Apatow school
+  legacy: Its success opened studio doors to a run of raucous comedies led by women.
   artwork: {scene: staircase, palette: candy}
   availability: mainstream
 
@@ -252,5 +263,6 @@
     tricky when you have to be invited in.
   influences: [This Is Spinal Tap (1984), Nosferatu (1922), Interview with the Vampire (1994)]
   movement: New Zealand deadpan
+  legacy: It refreshed both the mockumentary and the vampire film, and led to two television series.
   artwork: {scene: house, palette: cosmos}
   availability: independent

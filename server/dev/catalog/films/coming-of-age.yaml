@@ -1,24 +1,3 @@
-- id: 1366
-  title: Rocky
-  release_date: 1976-12-03
-  directors: [John G. Avildsen]
-  runtime: 119
-  rating: 7.807
-  vote_count: 9189
-  origins: [American]
-  genres: [sports film, drama]
-  moods: [inspiring, feel-good, gritty]
-  themes: [boxing, underdogs, love]
-  features: [a memorable soundtrack, a small budget]
-  actors: [Sylvester Stallone]
-  description: >-
-    A club fighter who collects debts is picked for a title bout because of his nickname. He only
-    wants to be standing at the end.
-  influences: [The 1975 Ali–Wepner fight, Marty (1955), On the Waterfront (1954)]
-  movement: The underdog sports film
-  artwork: {scene: staircase, palette: dawn}
-  availability: independent
-
 - id: 2108
   title: The Breakfast Club
   release_date: 1985-02-15
@@ -38,6 +17,7 @@
     each other everything.
   influences: [John Hughes's suburban Chicago school years]
   movement: The Brat Pack film
+  legacy: It is the high-school film that later ones quote, copy or argue with.
   artwork: {scene: corridor, palette: candy}
   availability: studio
 
@@ -53,13 +33,14 @@
   moods: [nostalgic, bittersweet, warm]
   themes: [friendship, childhood, growing up]
   settings: [in summer]
-  features: [a literary source, a short running time]
+  features: [a literary source, a short running time, a Stephen King story behind it]
   actors: [River Phoenix]
   description: >-
     Four twelve-year-olds follow the railroad tracks to see a dead body. On the way they discuss
     Goofy, leeches and their fathers.
   influences: [Stephen King's novella The Body]
   movement: The American coming-of-age film
+  legacy: It showed that Stephen King meant more than horror, and Stranger Things owes it plenty.
   artwork: {scene: train, palette: dawn}
   availability: studio
 
@@ -77,10 +58,11 @@
   features: [an ensemble cast]
   actors: [Steve Carell, Toni Collette]
   description: >-
-    Six unhappy relatives drive a seven-year-old to a beauty pageant. The van only starts if
+    Five unhappy relatives drive a seven-year-old to a beauty pageant. The van only starts if
     everyone gets out and pushes.
   influences: [My Neighbors the Yamadas (1999), American child beauty pageants]
   movement: Sundance comedy
+  legacy: It went from Sundance to two Oscars and became the model of the crossover indie comedy.
   artwork: {scene: car, palette: gold}
   availability: independent
 
@@ -102,29 +84,9 @@
     on the way wants him to stay.
   influences: [Jon Krakauer's book, Henry David Thoreau, Jack London]
   movement: The American road movie
+  legacy: It brought the American dream of the wilderness to a new generation of travelers.
   artwork: {scene: mountains, palette: midnight}
   availability: independent
-
-- id: 60308
-  title: Moneyball
-  release_date: 2011-09-23
-  directors: [Bennett Miller]
-  runtime: 134
-  rating: 7.303
-  vote_count: 6193
-  origins: [American]
-  genres: [sports film, biopic, drama]
-  moods: [clever, inspiring]
-  themes: [baseball, underdogs, mathematics, work]
-  features: [a true story behind it, sharp dialogue]
-  actors: [Brad Pitt, Jonah Hill]
-  description: >-
-    The manager of a poor baseball team hires an economist to find players that nobody wants. The
-    best action scenes are phone calls.
-  influences: [Michael Lewis's book, Bill James's statistics]
-  movement: The procedural
-  artwork: {scene: office, palette: meadow}
-  availability: studio
 
 - id: 84892
   title: The Perks of Being a Wallflower
@@ -144,6 +106,7 @@
     tunnel, everything is all right.
   influences: [Stephen Chbosky's novel, Dead Poets Society (1989), The Breakfast Club (1985)]
   movement: The American coming-of-age film
+  legacy: It is the rare adaptation written and directed by the novelist himself.
   artwork: {scene: bridge, palette: midnight}
   availability: studio
 
@@ -160,12 +123,13 @@
   themes: [friendship, dance, youth]
   settings: [in New York]
   features: [a strong female lead, black-and-white photography, a small budget, a short running time]
-  actors: [Greta Gerwig, Adam Driver]
+  actors: [Adam Driver]
   description: >-
     A twenty-seven-year-old apprentice dancer loses her best friend to a better apartment. The love
     story here is the friendship.
   influences: [François Truffaut, Manhattan (1979)]
   movement: Mumblecore
+  legacy: It brought the French New Wave to Brooklyn and pointed Greta Gerwig toward Lady Bird.
   artwork: {scene: city, palette: noir}
   availability: independent
 
@@ -188,6 +152,7 @@
     actually getting on the helicopter.
   influences: [James Thurber's story, Life magazine photography]
   movement: The travel fable
+  legacy: It is Hollywood's second version of Thurber's story, after Danny Kaye's in 1947.
   artwork: {scene: mountains, palette: lagoon}
   availability: mainstream
 
@@ -208,6 +173,7 @@
     keeps the afternoons.
   influences: [François Truffaut's Antoine Doinel films, Leo Tolstoy]
   movement: American independent cinema
+  legacy: Its twelve-year shoot with a single cast has almost no parallel in fiction film.
   artwork: {scene: suburb, palette: lagoon}
   availability: independent
 
@@ -230,7 +196,8 @@
     manhunt is out of all proportion.
   influences: [Barry Crump's Wild Pork and Watercress, Goodbye Pork Pie (1981)]
   movement: New Zealand deadpan
-  artwork: {scene: jungle, palette: lagoon}
+  legacy: It broke the box-office record for a New Zealand film at home.
+  artwork: {scene: forest, palette: lagoon}
   availability: studio
 
 - id: 369557
@@ -250,6 +217,7 @@
     with every record his brother lends him.
   influences: [Duran Duran and The Cure, John Carney's Dublin school days]
   movement: The Irish music film
+  legacy: It follows Once and Begin Again in John Carney's run of films about writing songs.
   artwork: {scene: harbor, palette: neon}
   availability: studio
 
@@ -271,5 +239,6 @@
     mother can pause a fight to admire a dress.
   influences: [Joan Didion, The 400 Blows (1959)]
   movement: American independent cinema
+  legacy: Greta Gerwig's solo debut made mother and daughter the love story of a teen film.
   artwork: {scene: suburb, palette: dawn}
   availability: independent

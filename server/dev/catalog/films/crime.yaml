@@ -18,6 +18,7 @@
     time, without a word or a note of music.
   influences: [Auguste Le Breton's novel, The Asphalt Jungle (1950)]
   movement: French noir
+  legacy: Made by a blacklisted American in Paris, it has the heist that all others are judged by.
   artwork: {scene: rooftops, palette: sepia}
   availability: classics
 
@@ -41,6 +42,7 @@
     change color when someone is shot.
   influences: [Pop art, Hollywood musicals, Kabuki]
   movement: Japanese New Wave
+  legacy: Its excesses helped get Suzuki fired a year later, and made him a hero to later stylists.
   artwork: {scene: stage, palette: candy}
   availability: classics
 
@@ -55,14 +57,16 @@
   genres: [gangster film, crime film, drama]
   moods: [epic, dark, tragic, classic]
   themes: [the mafia, family, power, a descent into villainy, a change of character]
-  features: [a literary source, an antihero, a screenplay by the book's author, graphic violence]
+  features: [a literary source, an antihero, a screenplay by the book's author, graphic violence,
+    a Best Picture Oscar]
   actors: [Al Pacino, Marlon Brando]
   description: >-
     The one son who was meant to stay out of the family business offers to handle a single problem.
     Watch his face close, scene by scene.
   influences: [Mario Puzo's novel, Luchino Visconti, The Bad Sleep Well (1960)]
   movement: New Hollywood
-  artwork: {scene: procession, palette: ember}
+  legacy: It remade the gangster film as family tragedy and broke the box-office record doing so.
+  artwork: {scene: office, palette: ember}
   availability: studio
 
 - id: 34326
@@ -84,7 +88,8 @@
     seriously. Nobody else does.
   influences: [Kōzō Minō's prison memoirs, Postwar newsreels]
   movement: Jitsuroku, the true-account yakuza film
-  artwork: {scene: battlefield, palette: ember}
+  legacy: It swept away the chivalrous yakuza film and launched a five-part saga.
+  artwork: {scene: rooftops, palette: ember}
   availability: classics
 
 - id: 7500
@@ -107,6 +112,7 @@
     paper sumo while they wait to be killed.
   influences: [Sympathy for the Underdog (1971), Manzai comedy]
   movement: The yakuza film
+  legacy: It is the film that first made Kitano's name as a director abroad.
   artwork: {scene: beach, palette: lagoon}
   availability: independent
 
@@ -129,6 +135,7 @@
     policeman's gun.
   influences: [Mean Streets (1973), Do the Right Thing (1989)]
   movement: Cinéma de banlieue
+  legacy: It won Best Director at Cannes and put the housing projects at the center of French film.
   artwork: {scene: city, palette: noir}
   availability: independent
 
@@ -151,6 +158,7 @@
     do. They meet once, for coffee.
   influences: [Chicago detective Chuck Adamson's pursuit of Neil McCauley, L.A. Takedown (1989)]
   movement: Los Angeles neo-noir
+  legacy: Its street shootout set a standard, and The Dark Knight took the whole film as a model.
   artwork: {scene: city, palette: frost}
   availability: studio
 
@@ -173,6 +181,7 @@
     think they are in charge of the plot.
   influences: ['Lock, Stock and Two Smoking Barrels (1998)', Quentin Tarantino]
   movement: The British gangster revival
+  legacy: With Lock, Stock, it fixed the style of a decade of British crime comedies.
   artwork: {scene: arena, palette: sepia}
   availability: studio
 
@@ -188,13 +197,14 @@
   moods: [fun, stylish, clever, laid-back]
   themes: [con artists, gambling, friendship]
   features: [an ensemble cast, a plot best left unspoiled]
-  actors: [George Clooney, Brad Pitt, Julia Roberts]
+  actors: [George Clooney, Brad Pitt, Julia Roberts, Matt Damon]
   description: >-
     Hours out of prison, Danny Ocean starts recruiting to rob three casinos in one night. Nobody has
     ever looked so relaxed at work.
   influences: [Ocean's 11 (1960), The Sting (1973)]
   movement: The caper film
-  artwork: {scene: fairground, palette: gold}
+  legacy: It revived the all-star caper, and is the rare remake that outshines its original.
+  artwork: {scene: city, palette: gold}
   availability: independent
 
 - id: 598
@@ -215,7 +225,8 @@
     begins with a runaway chicken and never catches its breath.
   influences: [Paulo Lins's novel, GoodFellas (1990)]
   movement: The Brazilian Retomada
-  artwork: {scene: beach, palette: gold}
+  legacy: Its four Oscar nominations brought Brazilian cinema back to the world's attention.
+  artwork: {scene: rooftops, palette: gold}
   availability: arthouse
 
 - id: 582
@@ -237,6 +248,7 @@
     little, he starts leaving things out of the report.
   influences: [Lenin's remark about Beethoven's Appassionata, The Stasi archives]
   movement: Post-reunification German cinema
+  legacy: It won an Oscar for treating East Germany as drama after years of nostalgic comedies.
   artwork: {scene: window, palette: dusk}
   availability: independent
 
@@ -258,5 +270,7 @@
     listens, and cleans his glasses.
   influences: [John le Carré's novel, The Cambridge Five]
   movement: The realist spy film
+  legacy: >-
+    It renewed le Carré's anti-Bond tradition and earned Gary Oldman his first Oscar nomination.
   artwork: {scene: office, palette: moss}
   availability: mainstream

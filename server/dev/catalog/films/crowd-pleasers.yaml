@@ -17,6 +17,7 @@
     offers to help keeps changing his name.
   influences: [North by Northwest (1959), Screwball comedy]
   movement: The comic thriller
+  legacy: It is often called the best Hitchcock film that Hitchcock never made.
   artwork: {scene: bridge, palette: candy}
   availability: classics
 
@@ -38,6 +39,7 @@
     laboratory. It is lovingly shot with the original 1931 equipment.
   influences: [Frankenstein (1931), Son of Frankenstein (1939)]
   movement: The spoof
+  legacy: It is the standard for parody made out of love for the original.
   artwork: {scene: staircase, palette: moss}
   availability: independent
 
@@ -60,7 +62,8 @@
     football. Queen keeps shouting his name.
   influences: [Alex Raymond's comic strip, The 1936 serial]
   movement: Space opera
-  artwork: {scene: castle, palette: neon}
+  legacy: It answered Star Wars with pure pulp and became a cult, above all in Britain.
+  artwork: {scene: planet, palette: neon}
   availability: mainstream
 
 - id: 620
@@ -82,6 +85,7 @@
     as a billing opportunity.
   influences: [Dan Aykroyd's spiritualist family, The Ghost Breakers (1940)]
   movement: The Saturday Night Live school
+  legacy: It proved that comedy and expensive special effects could make a blockbuster together.
   artwork: {scene: rooftops, palette: lagoon}
   availability: studio
 
@@ -103,6 +107,7 @@
     The afterlife has a waiting room and a badly written handbook.
   influences: [German Expressionism, 1950s B movies]
   movement: Pop Gothic
+  legacy: It established the Tim Burton look a year before Batman.
   artwork: {scene: house, palette: neon}
   availability: studio
 
@@ -124,6 +129,7 @@
     tried a case. The verdict turns on grits and tire marks.
   influences: [Dale Launer's road trip through the American South]
   movement: Fish-out-of-water comedy
+  legacy: It won Marisa Tomei an Oscar, and law professors use it to teach trial procedure.
   artwork: {scene: road, palette: meadow}
   availability: independent
 
@@ -146,6 +152,7 @@
     read every heart in school except her own.
   influences: [Jane Austen's Emma, Gentlemen Prefer Blondes]
   movement: The 1990s teen film
+  legacy: It started a wave of literary classics retold in American high schools.
   artwork: {scene: car, palette: lagoon}
   availability: studio
 
@@ -168,6 +175,7 @@
     to notice what the officers' uniforms resemble.
   influences: [Robert Heinlein's novel, Second World War propaganda films]
   movement: Satirical blockbuster
+  legacy: Widely taken at face value in 1997, it has since been reclaimed as a satire of fascism.
   artwork: {scene: battlefield, palette: canyon}
   availability: independent
 
@@ -189,27 +197,9 @@
     owner has to pose as a critic from Horse & Hound.
   influences: [Roman Holiday (1953), Four Weddings and a Funeral (1994)]
   movement: British romantic comedy
+  legacy: It is the high point of the Richard Curtis and Hugh Grant school of romantic comedy.
   artwork: {scene: cafe, palette: meadow}
   availability: independent
-
-- id: 12
-  title: Finding Nemo
-  release_date: 2003-05-30
-  directors: [Andrew Stanton]
-  runtime: 100
-  rating: 7.824
-  vote_count: 21321
-  origins: [American]
-  genres: [animated film, family film, adventure]
-  moods: [warm, funny, colorful]
-  themes: [the sea, fatherhood, animals, anxiety]
-  description: >-
-    An anxious clownfish crosses the ocean to find his son, who is in a dentist's aquarium. His only
-    help cannot remember who he is.
-  influences: [Bambi (1942), The Great Barrier Reef]
-  movement: Pixar
-  artwork: {scene: ocean, palette: lagoon}
-  availability: family
 
 - id: 22
   title: 'Pirates of the Caribbean: The Curse of the Black Pearl'
@@ -230,7 +220,8 @@
     look different by moonlight.
   influences: [The Disneyland ride, The Crimson Pirate (1952)]
   movement: The swashbuckler revival
-  artwork: {scene: harbor, palette: midnight}
+  legacy: It revived the pirate film, a genre that Hollywood had given up for dead.
+  artwork: {scene: ocean, palette: midnight}
   availability: independent
 
 - id: 673
@@ -253,6 +244,7 @@
     the one where the shirts come untucked and the weather turns.
   influences: [J. K. Rowling's novel, The 400 Blows (1959)]
   movement: The fantasy franchise
+  legacy: Alfonso Cuarón's one film in the series set the darker tone for all that followed.
   artwork: {scene: train, palette: midnight}
   availability: family
 
@@ -274,5 +266,6 @@
     follows her to the real world and discovers horses.
   influences: [The Wizard of Oz (1939), The Umbrellas of Cherbourg (1964), The Truman Show (1998)]
   movement: Pop feminism
+  legacy: It was the first film directed solely by a woman to earn a billion dollars.
   artwork: {scene: beach, palette: candy}
   availability: studio

@@ -17,6 +17,8 @@
     future, the most wanted terrorist is a freelance heating engineer.
   influences: [George Orwell, Federico Fellini, Franz Kafka]
   movement: Retro-futurism
+  legacy: >-
+    Gilliam fought his studio in public for its ending, and its look has been copied ever since.
   artwork: {scene: office, palette: cosmos}
   availability: studio
 
@@ -32,12 +34,13 @@
   moods: [clever, tense]
   themes: [con artists, police work]
   features: [an unreliable point of view, a plot best left unspoiled, details that reward a second viewing, a memorable villain, an ensemble cast]
-  actors: [Gabriel Byrne, Benicio del Toro]
+  actors: [Gabriel Byrne, Benicio del Toro, Kevin Spacey]
   description: >-
     Twenty-seven men are dead on a dock, and a small-time crook is asked to explain. His story
     begins with a lineup and a name that nobody likes to say.
   influences: [Double Indemnity (1944), Rashomon (1950)]
   movement: Neo-noir
+  legacy: Its Oscar-winning script helped make the twist ending a 1990s obsession.
   artwork: {scene: harbor, palette: noir}
   availability: studio
 
@@ -59,6 +62,7 @@
     It opens at a sprint, to Iggy Pop, and never slows.
   influences: [Irvine Welsh's novel, A Clockwork Orange (1971), GoodFellas (1990)]
   movement: Cool Britannia
+  legacy: It jolted British cinema out of costume drama and made Ewan McGregor a star.
   artwork: {scene: train, palette: canyon}
   availability: mainstream
 
@@ -80,6 +84,7 @@
     person in it who has not read the script.
   influences: [The Twilight Zone, Norman Rockwell]
   movement: Media satire
+  legacy: It arrived just before the reality-television boom and has looked prophetic ever since.
   artwork: {scene: suburb, palette: dawn}
   availability: independent
 
@@ -101,6 +106,7 @@
     charging two hundred dollars a visit.
   influences: [Franz Kafka, Alice's Adventures in Wonderland]
   movement: Postmodern comedy
+  legacy: It was the first feature for both Spike Jonze and the writer Charlie Kaufman.
   artwork: {scene: corridor, palette: lagoon}
   availability: studio
 
@@ -122,7 +128,8 @@
     suggests adding a car chase.
   influences: [Susan Orlean's The Orchid Thief, Robert McKee's Story]
   movement: Metafiction
-  artwork: {scene: jungle, palette: dawn}
+  legacy: Its Oscar nomination for writing was shared with a brother who does not exist.
+  artwork: {scene: office, palette: dawn}
   availability: mainstream
 
 - id: 5236
@@ -144,6 +151,7 @@
     narrates the resulting murders badly, and apologizes.
   influences: [Raymond Chandler, Brett Halliday's pulp novels]
   movement: Comic neo-noir
+  legacy: Shane Black's directing debut helped set up Robert Downey Jr.'s comeback.
   artwork: {scene: city, palette: crimson}
   availability: studio
 
@@ -166,6 +174,7 @@
     a reason to think he is in purgatory.
   influences: [Harold Pinter's The Dumb Waiter, Don't Look Now (1973)]
   movement: Irish tragicomedy
+  legacy: It took Martin McDonagh from stage to features, with the pair he reunited on Inisherin.
   artwork: {scene: bridge, palette: dusk}
   availability: mainstream
 
@@ -188,6 +197,7 @@
     goes three steps past where you expect it to stop.
   influences: [Amazing Stories (1985)]
   movement: The anthology film
+  legacy: It made the anthology film a hit again and earned Argentina an Oscar nomination.
   artwork: {scene: car, palette: ember}
   availability: independent
 
@@ -209,6 +219,7 @@
     David arrives with his brother, who is a dog.
   influences: [Luis Buñuel, Samuel Beckett]
   movement: Greek Weird Wave
+  legacy: It carried the Greek Weird Wave into English and won the Jury Prize at Cannes.
   artwork: {scene: forest, palette: sepia}
   availability: arthouse
 
@@ -225,11 +236,12 @@
   themes: [murder, detectives, family, class]
   settings: [in autumn]
   features: [an ensemble cast, a plot best left unspoiled]
-  actors: [Daniel Craig, Ana de Armas]
+  actors: [Daniel Craig, Ana de Armas, Chris Evans, Jamie Lee Curtis]
   description: >-
     A crime novelist dies after his birthday party, and every relative has a motive. The key witness
     is physically unable to lie.
   influences: [Agatha Christie, Sleuth (1972)]
   movement: The whodunit revival
+  legacy: It made the all-star whodunit fashionable again, with an original story.
   artwork: {scene: house, palette: dawn}
   availability: studio

@@ -17,6 +17,7 @@
     sins. It rains in every street of a city that is never named.
   influences: [Klute (1971), The French Connection (1971), Dante's Divine Comedy]
   movement: Neo-noir
+  legacy: Its gloom and its scratched opening titles were imitated for a decade.
   artwork: {scene: rain, palette: noir}
   availability: independent
 
@@ -38,6 +39,7 @@
     news is talking directly to him.
   influences: [A Christmas Carol, The Sting (1973)]
   movement: The paranoid thriller
+  legacy: Made between Se7en and Fight Club, it updates the paranoid thrillers of the 1970s.
   artwork: {scene: staircase, palette: gold}
   availability: mainstream
 
@@ -59,6 +61,8 @@
     parking lot acquires rules, then homework.
   influences: [Chuck Palahniuk's novel, The Graduate (1967)]
   movement: Generation X satire
+  legacy: >-
+    It disappointed its studio, then became one of the most argued-over films of its era on DVD.
   artwork: {scene: city, palette: candy}
   availability: studio
 
@@ -80,7 +84,8 @@
     pass in files, dead ends and one dreadful basement.
   influences: [Robert Graysmith's books, All the President's Men (1976)]
   movement: The procedural
-  artwork: {scene: bridge, palette: midnight}
+  legacy: It turned the serial-killer film into a story about never knowing for sure.
+  artwork: {scene: rain, palette: midnight}
   availability: studio
 
 - id: 37799
@@ -101,6 +106,7 @@
     The story is told across two lawsuits, one from his best friend.
   influences: [Ben Mezrich's The Accidental Billionaires, Rashomon (1950), Citizen Kane (1941)]
   movement: The digital-age biopic
+  legacy: It won three Oscars and set the pattern for dramas about technology founders.
   artwork: {scene: office, palette: midnight}
   availability: studio
 
@@ -122,5 +128,6 @@
     television. Her diary remembers the marriage rather differently.
   influences: [Gillian Flynn's novel, 'Who''s Afraid of Virginia Woolf?']
   movement: Domestic noir
+  legacy: Its success set off a wave of thrillers about marriages and unreliable narrators.
   artwork: {scene: house, palette: frost}
   availability: studio

@@ -16,6 +16,7 @@
     radiator hisses, and sometimes it sings.
   influences: [Franz Kafka, Gogol's story The Nose, Industrial Philadelphia]
   movement: The midnight movie
+  legacy: Lynch's first feature took five years to make and became a defining midnight movie.
   artwork: {scene: window, palette: noir}
   availability: horror
 
@@ -37,6 +38,7 @@
     mind. Then he wonders if he has only found him a better audience.
   influences: [Frederick Treves's memoir, Ashley Montagu's study of Joseph Merrick]
   movement: Victorian Gothic
+  legacy: Protests that its makeup went unrewarded led to a regular Oscar for the craft.
   artwork: {scene: fairground, palette: sepia}
   availability: independent
 
@@ -58,6 +60,7 @@
     fences, to a nightclub singer and the man she fears.
   influences: [Bobby Vinton's song, Edward Hopper, Film noir]
   movement: American surrealism
+  legacy: It defined what people mean by Lynchian and led straight to Twin Peaks.
   artwork: {scene: suburb, palette: crimson}
   availability: mainstream
 
@@ -80,6 +83,7 @@
     a stranger claims to be there right now.
   influences: [The O. J. Simpson trial, Barry Gifford's novel Night People]
   movement: American surrealism
+  legacy: It opens the loose Los Angeles trilogy that continues with Mulholland Drive.
   artwork: {scene: road, palette: ember}
   availability: studio
 
@@ -102,6 +106,8 @@
     lawn mower. At five miles an hour, there is time to talk to everyone.
   influences: [Alvin Straight's 1994 journey]
   movement: The American road movie
+  legacy: >-
+    It is the great exception in Lynch's career: rated G and released by Disney.
   artwork: {scene: field, palette: dawn}
   availability: studio
 
@@ -124,5 +130,6 @@
     a midnight theater turn the story inside out.
   influences: [Sunset Boulevard (1950), The Wizard of Oz (1939)]
   movement: American surrealism
+  legacy: Rescued from a rejected television pilot, it topped a BBC poll of this century's films.
   artwork: {scene: road, palette: midnight}
   availability: studio

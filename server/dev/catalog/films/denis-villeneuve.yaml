@@ -16,6 +16,7 @@
     thought dead, one for a brother they never knew of. Delivering them means learning who she was.
   influences: [Wajdi Mouawad's play, Greek tragedy, The Lebanese Civil War]
   movement: The Quebec New Wave
+  legacy: Its Oscar nomination took Denis Villeneuve from Quebec to Hollywood.
   artwork: {scene: road, palette: crimson}
   availability: studio
 
@@ -37,6 +38,7 @@
     his own questioning.
   influences: [Poe's The Tell-Tale Heart, Se7en (1995)]
   movement: Neo-noir
+  legacy: It was Villeneuve's Hollywood debut and his first film with Roger Deakins.
   artwork: {scene: suburb, palette: moss}
   availability: studio
 
@@ -58,6 +60,7 @@
     frightening scene is a traffic jam.
   influences: [Alex Webb's border photographs, The Mexican drug war]
   movement: Neo-western
+  legacy: It began Taylor Sheridan's run of modern frontier stories.
   artwork: {scene: car, palette: canyon}
   availability: mainstream
 
@@ -79,6 +82,7 @@
     circular script begins to change how she thinks.
   influences: [Ted Chiang's Story of Your Life, Close Encounters of the Third Kind (1977)]
   movement: Humanist science fiction
+  legacy: It renewed the first-contact film by making language the science.
   artwork: {scene: spaceship, palette: moss}
   availability: mainstream
 
@@ -100,7 +104,8 @@
     runs through sleet, sea walls and an orange, empty Las Vegas.
   influences: [Blade Runner (1982), Nabokov's Pale Fire, Brutalist architecture]
   movement: Cyberpunk
-  artwork: {scene: desert, palette: gold}
+  legacy: A late sequel that stands beside its original, it won Roger Deakins his first Oscar.
+  artwork: {scene: rain, palette: gold}
   availability: studio
 
 - id: 438631
@@ -122,5 +127,6 @@
     size of cathedrals, and the worms are bigger.
   influences: [Frank Herbert's novel, Lawrence of Arabia (1962)]
   movement: Space opera
+  legacy: It won six Oscars with a novel that had defeated Jodorowsky and frustrated Lynch.
   artwork: {scene: planet, palette: ember}
   availability: independent

@@ -16,6 +16,7 @@
     every editing trick you know is already here.
   influences: [Constructivism, Futurism]
   movement: Soviet montage
+  legacy: A 2014 Sight and Sound poll named it the greatest documentary ever made.
   artwork: {scene: train, palette: noir}
   availability: classics
 
@@ -36,6 +37,7 @@
     city the same way afterward.
   influences: [Hopi prophecy, Jacques Ellul, Ivan Illich]
   movement: The non-narrative film
+  legacy: Its time-lapse cities passed into the everyday language of advertising and music video.
   artwork: {scene: city, palette: ember}
   availability: mainstream
 
@@ -57,6 +59,7 @@
     song by song. The suit gets bigger.
   influences: [Noh and kabuki theater, Robert Wilson's stagecraft]
   movement: The concert film
+  legacy: It is the concert film that all others are measured against.
   artwork: {scene: stage, palette: neon}
   availability: mainstream
 
@@ -77,6 +80,7 @@
     Tokyo crosswalk get the same rapt attention.
   influences: [Koyaanisqatsi (1982), Joseph Campbell]
   movement: The non-narrative film
+  legacy: Koyaanisqatsi's cinematographer took the wordless documentary around the world in 70 mm.
   artwork: {scene: mountains, palette: dawn}
   availability: independent
 
@@ -97,6 +101,7 @@
     a mother's nursing certificate.
   influences: [Direct Cinema, The Up series]
   movement: Longitudinal documentary
+  legacy: The outcry when it missed a documentary Oscar nomination changed the Academy's voting.
   artwork: null
   availability: studio
 
@@ -118,6 +123,7 @@
     She keeps the heart-shaped potatoes for herself.
   influences: [Jean-François Millet's painting The Gleaners, Étienne-Jules Marey]
   movement: The essay film
+  legacy: It showed early on how personal a small digital camera could make a documentary.
   artwork: {scene: field, palette: meadow}
   availability: arthouse
 
@@ -139,6 +145,7 @@
     before the camera to tell it, and you still doubt that they will make it.
   influences: [Joe Simpson's memoir, The Thin Blue Line (1988)]
   movement: The docudrama
+  legacy: It helped make dramatic reconstruction respectable in documentaries.
   artwork: {scene: mountains, palette: midnight}
   availability: mainstream
 
@@ -159,6 +166,7 @@
     the footage and disagrees with all of it.
   influences: [Timothy Treadwell's own videotapes]
   movement: The essay film
+  legacy: It is a classic of documentary made from, and against, another person's footage.
   artwork: {scene: mountains, palette: moss}
   availability: mainstream
 
@@ -180,6 +188,7 @@
     like the bank job it resembled.
   influences: [Philippe Petit's book To Reach the Clouds, Heist films]
   movement: The documentary thriller
+  legacy: It won an Oscar and popularized the documentary that plays like a thriller.
   artwork: {scene: rooftops, palette: frost}
   availability: independent
 
@@ -201,6 +210,7 @@
     to improve. Apprentices wait ten years to cook the eggs.
   influences: [Planet Earth (2006), Errol Morris]
   movement: The food documentary
+  legacy: Its way of filming food became the house style of its director's series Chef's Table.
   artwork: {scene: cafe, palette: dawn}
   availability: independent
 
@@ -221,7 +231,9 @@
     mandala, then sweep it away.
   influences: [Baraka (1992), The Buddhist wheel of life]
   movement: The non-narrative film
-  artwork: {scene: desert, palette: crimson}
+  legacy: >-
+    Baraka's successor was one of very few films of its time shot wholly on large-format stock.
+  artwork: {scene: jungle, palette: crimson}
   availability: mainstream
 
 - id: 84334
@@ -241,6 +253,7 @@
     Two fans set out to learn what became of him.
   influences: [Rodriguez's album Cold Fact]
   movement: The music documentary
+  legacy: It won an Oscar and gave its subject a career at home, forty years late.
   artwork: {scene: road, palette: sepia}
   availability: independent
 
@@ -262,5 +275,6 @@
     movie genres. One of them begins to understand what he did.
   influences: [Jean Rouch]
   movement: Performative documentary
-  artwork: {scene: jungle, palette: candy}
+  legacy: It changed ideas of what a documentary can do by handing the stage to the perpetrators.
+  artwork: {scene: stage, palette: candy}
   availability: independent

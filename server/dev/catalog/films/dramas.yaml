@@ -18,6 +18,7 @@
     and, through the lenses, smaller.
   influences: [Reginald Rose's 1954 teleplay, Live television drama]
   movement: American social realism
+  legacy: Sidney Lumet's first feature is still the model for drama in a single room.
   artwork: {scene: office, palette: canyon}
   availability: classics
 
@@ -40,6 +41,7 @@
     can eat fifty eggs.
   influences: [Donn Pearce's novel]
   movement: New Hollywood
+  legacy: It gave the late 1960s one of its defining rebels, and the prison film many of its habits.
   artwork: {scene: road, palette: dawn}
   availability: classics
 
@@ -54,35 +56,15 @@
   genres: [drama]
   moods: [moving, funny, tragic, classic]
   themes: [rebellion, mental health, freedom]
-  features: [a memorable villain, a literary source, no easy comfort]
+  features: [a memorable villain, a literary source, no easy comfort, a Best Picture Oscar]
   actors: [Jack Nicholson]
   description: >-
     A convict fakes his way onto a psychiatric ward, expecting an easy time. The head nurse never
     once raises her voice.
   influences: [Ken Kesey's novel, Titicut Follies (1967)]
   movement: New Hollywood
+  legacy: It is one of only three films to win all five top Oscars.
   artwork: {scene: window, palette: lagoon}
-  availability: independent
-
-- id: 29154
-  title: Stand and Deliver
-  release_date: 1988-03-11
-  directors: [Ramón Menéndez]
-  runtime: 103
-  rating: 7.816
-  vote_count: 506
-  origins: [American]
-  genres: [drama, biopic]
-  moods: [inspiring, warm]
-  themes: [teachers, school, underdogs, mathematics]
-  features: [a true story behind it, a small budget]
-  actors: [Edward James Olmos]
-  description: >-
-    A teacher at a failing East Los Angeles school decides that his class will learn calculus. They
-    do so well that they are accused of cheating.
-  influences: [Jaime Escalante's 1982 class]
-  movement: Chicano cinema
-  artwork: {scene: office, palette: dawn}
   availability: independent
 
 - id: 207
@@ -103,6 +85,7 @@
     them take him at his word.
   influences: [Walt Whitman, Henry David Thoreau]
   movement: The boarding-school drama
+  legacy: It won a screenplay Oscar and is the film that stories of inspiring teachers answer to.
   artwork: {scene: forest, palette: canyon}
   availability: studio
 
@@ -124,6 +107,7 @@
     the good leads.
   influences: [David Mamet's play, Death of a Salesman]
   movement: The filmed play
+  legacy: Its most famous speech was written for the film and is not in the Pulitzer-winning play.
   artwork: {scene: rain, palette: crimson}
   availability: studio
 
@@ -138,13 +122,14 @@
   genres: [drama, comedy, romance]
   moods: [moving, feel-good, nostalgic, inspiring]
   themes: [history, love, fate, kindness]
-  features: [a memorable soundtrack, a literary source]
+  features: [a memorable soundtrack, a literary source, a Best Picture Oscar]
   actors: [Tom Hanks]
   description: >-
     A man on a bus bench tells strangers how he wandered through thirty years of American history.
     He was mostly thinking about Jenny.
   influences: [Winston Groom's novel, Zelig (1983)]
   movement: The American picaresque
+  legacy: It won six Oscars and showed that digital effects could rewrite archive footage.
   artwork: {scene: road, palette: meadow}
   availability: mainstream
 
@@ -160,14 +145,16 @@
   genres: [drama]
   moods: [inspiring, hopeful, moving]
   themes: [prison, friendship, hope, injustice]
-  features: [a literary source, details that reward a second viewing]
+  features: [a literary source, details that reward a second viewing,
+    a Stephen King story behind it]
   actors: [Tim Robbins, Morgan Freeman]
   description: >-
     A quiet banker serving two life sentences asks the prison fixer for a small rock hammer. Their
     friendship takes twenty years and earns every one.
   influences: [Stephen King's novella, Frank Capra, GoodFellas (1990)]
   movement: The prison film
-  artwork: {scene: rain, palette: gold}
+  legacy: A box-office disappointment, it became a public favorite through video and television.
+  artwork: {scene: corridor, palette: gold}
   availability: studio
 
 - id: 489
@@ -183,12 +170,13 @@
   themes: [genius, mentors, friendship, mental health, starting over]
   settings: [in autumn]
   features: [sharp dialogue]
-  actors: [Matt Damon, Robin Williams]
+  actors: [Matt Damon, Robin Williams, Ben Affleck]
   description: >-
     A janitor at MIT solves the problems left on the hallway blackboard. A widowed therapist is the
     first person he cannot outsmart.
   influences: [Damon and Affleck's Boston upbringing]
   movement: 1990s American independent cinema
+  legacy: It won Oscars for its two young writers and for Robin Williams.
   artwork: {scene: bridge, palette: canyon}
   availability: studio
 
@@ -205,12 +193,13 @@
   moods: [realistic, tense, thought-provoking]
   themes: [teachers, school, teenagers]
   settings: [in Paris]
-  features: [sharp dialogue, a literary source, a screenplay by the book's author]
+  features: [sharp dialogue, a literary source, a screenplay by the book's author, a Palme d'Or]
   description: >-
     A year in one tough Paris classroom, where a lesson on the subjunctive can turn into a trial.
     The teacher and the pupils are real, and nobody is a saint.
   influences: [François Bégaudeau's novel, Improvisation workshops with the pupils]
   movement: French social realism
+  legacy: It was the first French film in twenty-one years to win the Palme d'Or.
   artwork: {scene: window, palette: lagoon}
   availability: arthouse
 
@@ -233,6 +222,7 @@
     treats the next six years as an education.
   influences: [Scarface (1983), The French polar]
   movement: French crime realism
+  legacy: It won the Grand Prix at Cannes and gave the French crime epic an Arab hero.
   artwork: {scene: corridor, palette: noir}
   availability: arthouse
 
@@ -255,7 +245,8 @@
     car, discussing concrete, is riveting.
   influences: [John Locke's philosophy]
   movement: The single-location film
-  artwork: {scene: car, palette: midnight}
+  legacy: It is among the purest tests of how little a thriller needs.
+  artwork: {scene: road, palette: midnight}
   availability: studio
 
 - id: 244786
@@ -276,5 +267,6 @@
     more frightening than most gunfights.
   influences: [Damien Chazelle's high-school jazz band, Full Metal Jacket (1987), Raging Bull (1980)]
   movement: American independent cinema
+  legacy: It grew from a short into a winner of three Oscars, and made La La Land possible.
   artwork: {scene: stage, palette: ember}
   availability: studio

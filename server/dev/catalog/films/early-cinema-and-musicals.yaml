@@ -17,6 +17,7 @@
     on the stairs still works.
   influences: [Bram Stoker's Dracula, Caspar David Friedrich]
   movement: German Expressionism
+  legacy: The founding vampire film survived a court order to destroy every print.
   artwork: {scene: staircase, palette: sepia}
   availability: horror
 
@@ -38,6 +39,7 @@
     invention than most careers.
   influences: [Vaudeville stage illusions]
   movement: Silent slapstick
+  legacy: Its dream of entering the screen echoes through films like The Purple Rose of Cairo.
   artwork: {scene: stage, palette: noir}
   availability: classics
 
@@ -59,6 +61,7 @@
     inventor gives her face to a robot.
   influences: [The New York skyline, The Tower of Babel]
   movement: German Expressionism
+  legacy: Nearly every city of the future on film, Blade Runner's included, descends from it.
   artwork: {scene: city, palette: gold}
   availability: classics
 
@@ -80,6 +83,7 @@
     last close-up is as good as films get.
   influences: [British music hall, Victorian melodrama]
   movement: Silent comedy
+  legacy: Chaplin kept it silent years into the sound era, and had one of his greatest successes.
   artwork: {scene: city, palette: dusk}
   availability: classics
 
@@ -102,6 +106,7 @@
     themselves. He gives himself away by whistling.
   influences: [Weimar-era murder cases, Brecht's The Threepenny Opera]
   movement: Weimar cinema
+  legacy: Lang's first sound film laid the ground for both serial-killer films and procedurals.
   artwork: {scene: staircase, palette: sepia}
   availability: classics
 
@@ -123,6 +128,7 @@
     opening onto color still astonishes.
   influences: [L. Frank Baum's novel, Snow White and the Seven Dwarfs (1937)]
   movement: The MGM musical
+  legacy: Decades of television showings made it one of the most widely seen films of all.
   artwork: {scene: road, palette: gold}
   availability: family
 
@@ -140,10 +146,11 @@
   features: [an unconventional structure, black-and-white photography, striking photography, the energy of a first feature]
   actors: [Orson Welles]
   description: >-
-    A newspaper tycoon dies with one word on his lips, and a reporter asks five people what it
+    A newspaper tycoon dies with one word on his lips, and a reporter sets out to learn what it
     meant. Welles was twenty-five and tried everything.
   influences: [William Randolph Hearst, Stagecoach (1939), German Expressionism]
   movement: Classical Hollywood
+  legacy: It led the Sight and Sound critics' poll for fifty years.
   artwork: {scene: castle, palette: noir}
   availability: classics
 
@@ -165,6 +172,7 @@
     center leaves the stage and enters her head.
   influences: [Hans Christian Andersen's tale, Diaghilev's Ballets Russes]
   movement: British Technicolor romanticism
+  legacy: A summit of Technicolor, it is a lifelong touchstone for Martin Scorsese.
   artwork: {scene: stage, palette: crimson}
   availability: classics
 
@@ -187,29 +195,8 @@
     very hard to stay unhappy during the title number.
   influences: [The songs of Arthur Freed and Nacio Herb Brown, Hollywood's change to sound]
   movement: The MGM musical
+  legacy: It won no Oscars, and is now the musical that all others look up to.
   artwork: {scene: rain, palette: gold}
-  availability: classics
-
-- id: 5967
-  title: The Umbrellas of Cherbourg
-  original_title: Les Parapluies de Cherbourg
-  release_date: 1964-02-19
-  directors: [Jacques Demy]
-  runtime: 93
-  rating: 7.4
-  vote_count: 925
-  origins: [French]
-  genres: [musical, romance]
-  moods: [colorful, bittersweet, romantic, sad, classic]
-  themes: [first love, heartbreak]
-  features: [a memorable soundtrack, plenty of rain]
-  actors: [Catherine Deneuve]
-  description: >-
-    A mechanic is drafted to Algeria, and the girl from the umbrella shop promises to wait. Every
-    line is sung, and the wallpaper matches the dresses.
-  influences: [Hollywood musicals, Marcel Pagnol's Marseille trilogy]
-  movement: French New Wave
-  artwork: {scene: rain, palette: candy}
   availability: classics
 
 - id: 313369
@@ -231,5 +218,6 @@
     dance number in a traffic jam.
   influences: [The Umbrellas of Cherbourg (1964), Singin' in the Rain (1952)]
   movement: The musical revival
-  artwork: {scene: hills, palette: cosmos}
+  legacy: It revived the original screen musical and received fourteen Oscar nominations.
+  artwork: {scene: stage, palette: cosmos}
   availability: studio

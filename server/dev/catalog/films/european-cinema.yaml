@@ -17,76 +17,8 @@
     with his small son watching him.
   influences: [Luigi Bartolini's novel, Charlie Chaplin, King Vidor]
   movement: Italian neorealism
+  legacy: The central film of neorealism inspired directors from India to Iran.
   artwork: {scene: procession, palette: sepia}
-  availability: classics
-
-- id: 147
-  title: The 400 Blows
-  original_title: Les Quatre Cents Coups
-  release_date: 1959-06-03
-  directors: [François Truffaut]
-  runtime: 99
-  rating: 7.993
-  vote_count: 2445
-  origins: [French]
-  genres: [coming-of-age story, drama]
-  moods: [tender, realistic, bittersweet, classic]
-  themes: [childhood, school, rebellion]
-  settings: [in Paris]
-  features: [black-and-white photography, the energy of a first feature]
-  actors: [Jean-Pierre Léaud]
-  description: >-
-    A Paris schoolboy whom nobody has time for skips class, lies and steals a typewriter. He has
-    never seen the sea.
-  influences: [Zero for Conduct (1933), Roberto Rossellini, André Bazin]
-  movement: French New Wave
-  artwork: {scene: beach, palette: noir}
-  availability: classics
-
-- id: 269
-  title: Breathless
-  original_title: À bout de souffle
-  release_date: 1960-03-16
-  directors: [Jean-Luc Godard]
-  runtime: 90
-  rating: 7.475
-  vote_count: 2135
-  origins: [French]
-  genres: [crime film, romance]
-  moods: [stylish, playful, classic]
-  themes: [youth, betrayal]
-  settings: [in Paris]
-  features: [black-and-white photography, the energy of a first feature, an antihero, a short running time]
-  actors: [Jean-Paul Belmondo, Jean Seberg]
-  description: >-
-    A car thief who thinks he is Bogart hides out with an American selling newspapers. The film cuts
-    whenever it gets bored.
-  influences: [American B movies, Humphrey Bogart, Jean Rouch]
-  movement: French New Wave
-  artwork: {scene: car, palette: dawn}
-  availability: classics
-
-- id: 499
-  title: Cléo from 5 to 7
-  original_title: Cléo de 5 à 7
-  release_date: 1962-04-11
-  directors: [Agnès Varda]
-  runtime: 90
-  rating: 7.663
-  vote_count: 833
-  origins: [French]
-  genres: [drama]
-  moods: [playful, thought-provoking, tender, classic]
-  themes: [mortality, identity, city life]
-  settings: [in Paris]
-  features: [a strong female lead, black-and-white photography, a short running time, a woman behind the camera]
-  actors: [Corinne Marchand]
-  description: >-
-    A pop singer has ninety minutes to wait for a biopsy result. She takes off her wig and, for
-    once, looks at the city instead of being looked at.
-  influences: [Hans Baldung's paintings of Death and the Maiden, Diderot's Jacques the Fatalist]
-  movement: The Left Bank group
-  artwork: {scene: cafe, palette: candy}
   availability: classics
 
 - id: 422
@@ -108,6 +40,7 @@
     all find him there.
   influences: [Carl Jung, The circus]
   movement: European modernism
+  legacy: Every film about a blocked director, from All That Jazz on, lives in its shadow.
   artwork: {scene: fairground, palette: noir}
   availability: classics
 
@@ -130,6 +63,7 @@
     frame, and a restaurant that falls apart on opening night.
   influences: [Buster Keaton, Modernist architecture]
   movement: French visual comedy
+  legacy: Its city-sized set ruined Tati, and it is now regarded as his masterpiece.
   artwork: {scene: office, palette: frost}
   availability: classics
 
@@ -152,6 +86,7 @@
     for coffee and cold hands.
   influences: [Rainer Maria Rilke, Peter Handke]
   movement: New German Cinema
+  legacy: It preserved divided Berlin on film two years before the Wall fell.
   artwork: {scene: rooftops, palette: dusk}
   availability: independent
 
@@ -174,6 +109,7 @@
     last reel gets everyone.
   influences: [Giuseppe Tornatore's childhood in Bagheria, Italian neorealism]
   movement: Italian nostalgia cinema
+  legacy: It won an Oscar and became the model for every love letter to moviegoing.
   artwork: {scene: stage, palette: sepia}
   availability: independent
 
@@ -197,6 +133,7 @@
     keeps breaking in.
   influences: [The French ideal of liberty, 1 Corinthians 13]
   movement: European art cinema
+  legacy: It opens Kieślowski's Three Colors trilogy and shared the Golden Lion at Venice.
   artwork: {scene: window, palette: midnight}
   availability: independent
 
@@ -219,7 +156,30 @@
     street, a stranger is reliving the judge's life.
   influences: [The French ideal of fraternity]
   movement: European art cinema
+  legacy: It closes the Three Colors trilogy and was Kieślowski's last film.
   artwork: {scene: window, palette: crimson}
+  availability: arthouse
+
+- id: 219
+  title: Volver
+  release_date: 2006-03-17
+  directors: [Pedro Almodóvar]
+  runtime: 121
+  rating: 7.45
+  vote_count: 2013
+  origins: [Spanish]
+  genres: [family drama, comedy, drama]
+  moods: [warm, colorful, bittersweet]
+  themes: [motherhood, secrets, siblings]
+  features: [a strong female lead]
+  actors: [Penélope Cruz]
+  description: >-
+    A Madrid cleaner has a husband in the freezer and a film crew to feed. Her sister, meanwhile, is
+    hiding their late mother.
+  influences: [Mildred Pierce (1945), Almodóvar's childhood in La Mancha]
+  movement: Spanish melodrama
+  legacy: Its six actresses shared the Best Actress prize at Cannes.
+  artwork: {scene: cafe, palette: canyon}
   availability: arthouse
 
 - id: 103663
@@ -241,6 +201,7 @@
     Buying groceries becomes an act of courage.
   influences: [A Danish psychologist's case files, The Celebration (1998)]
   movement: Danish realism after Dogme 95
+  legacy: It restored Thomas Vinterberg's standing and won Mads Mikkelsen Best Actor at Cannes.
   artwork: {scene: forest, palette: canyon}
   availability: independent
 
@@ -262,6 +223,7 @@
     off to find where the family is buried.
   influences: [Robert Bresson, The Polish Film School]
   movement: Slow cinema
+  legacy: It was the first Polish film to win the foreign-language Oscar.
   artwork: {scene: snow, palette: noir}
   availability: arthouse
 
@@ -285,5 +247,6 @@
     begun. One morning all of Oslo freezes so she can run across it.
   influences: [Annie Hall (1977), George Cukor, Éric Rohmer]
   movement: Contemporary Nordic cinema
+  legacy: It completes Joachim Trier's Oslo trilogy and won Renate Reinsve Best Actress at Cannes.
   artwork: {scene: harbor, palette: candy}
   availability: independent

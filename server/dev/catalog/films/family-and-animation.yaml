@@ -17,6 +17,7 @@
     darker than you remember, which is why the ending works.
   influences: [Philip Van Doren Stern's The Greatest Gift, A Christmas Carol]
   movement: Classical Hollywood
+  legacy: It lost money at first, then became a Christmas ritual after its copyright lapsed.
   artwork: {scene: bridge, palette: midnight}
   availability: family
 
@@ -38,6 +39,7 @@
     fairy tales while being a perfect one.
   influences: [William Goldman's novel, Errol Flynn swashbucklers]
   movement: The comic fairy tale
+  legacy: A modest success in theaters, it became a family heirloom on home video.
   artwork: {scene: castle, palette: lagoon}
   availability: family
 
@@ -59,28 +61,8 @@
     about to meet his paint cans.
   influences: [Looney Tunes, Silent slapstick]
   movement: The John Hughes comedy
+  legacy: It was the top-grossing live-action comedy for two decades.
   artwork: {scene: house, palette: ember}
-  availability: family
-
-- id: 862
-  title: Toy Story
-  release_date: 1995-11-22
-  directors: [John Lasseter]
-  runtime: 81
-  rating: 7.99
-  vote_count: 20938
-  origins: [American]
-  genres: [animated film, family film, comedy, adventure]
-  moods: [fun, funny, warm]
-  themes: [friendship, jealousy, toys]
-  features: [the energy of a first feature, a short running time]
-  actors: [Tom Hanks]
-  description: >-
-    A cowboy doll is displaced by a space ranger who does not know that he is a toy. Getting home
-    means surviving the boy next door.
-  influences: [Tin Toy (1988), Midnight Run (1988)]
-  movement: The dawn of computer animation
-  artwork: {scene: suburb, palette: meadow}
   availability: family
 
 - id: 10386
@@ -101,49 +83,8 @@
     would rather be Superman.
   influences: [Ted Hughes's The Iron Man, 1950s science-fiction films, Norman Rockwell]
   movement: Late hand-drawn animation
+  legacy: Brad Bird's first feature failed in theaters and is now a classic of drawn animation.
   artwork: {scene: forest, palette: canyon}
-  availability: family
-
-- id: 2062
-  title: Ratatouille
-  release_date: 2007-06-28
-  directors: [Brad Bird]
-  runtime: 111
-  rating: 7.851
-  vote_count: 19319
-  origins: [American]
-  genres: [animated film, family film, comedy]
-  moods: [cozy, feel-good, inspiring]
-  themes: [food, animals, art]
-  settings: [in Paris]
-  description: >-
-    A rat with a perfect palate steers a kitchen boy by the hair. One bite of a peasant dish undoes
-    the harshest critic in Paris.
-  influences: [Thomas Keller's cooking, Marcel Proust]
-  movement: Pixar
-  artwork: {scene: rooftops, palette: gold}
-  availability: family
-
-- id: 10681
-  title: WALL·E
-  alternative_titles: [WALL-E]
-  release_date: 2008-06-26
-  directors: [Andrew Stanton]
-  runtime: 98
-  rating: 8.13
-  vote_count: 21303
-  origins: [American]
-  genres: [animated film, science-fiction film, family film, romance]
-  moods: [charming, hopeful, post-apocalyptic, tender]
-  themes: [artificial intelligence, loneliness, love]
-  settings: [in space]
-  features: [almost no dialogue]
-  description: >-
-    The last trash robot on Earth keeps a cockroach and one tape of Hello, Dolly! Then something
-    sleek and white lands nearby.
-  influences: [Buster Keaton and Charlie Chaplin, '2001: A Space Odyssey (1968)']
-  movement: Pixar
-  artwork: {scene: city, palette: cosmos}
   availability: family
 
 - id: 14836
@@ -163,27 +104,8 @@
     stay, she need only have buttons sewn on her eyes.
   influences: [Neil Gaiman's novella, Tadahiro Uesugi's illustrations]
   movement: The stop-motion revival
+  legacy: It was the first feature from Laika, the studio that modernized stop-motion.
   artwork: {scene: corridor, palette: cosmos}
-  availability: family
-
-- id: 14160
-  title: Up
-  release_date: 2009-05-28
-  directors: [Pete Docter]
-  runtime: 96
-  rating: 7.96
-  vote_count: 22508
-  origins: [American]
-  genres: [animated film, family film, adventure]
-  moods: [moving, funny, feel-good]
-  themes: [old age, grief, friendship, an expedition, dogs]
-  features: [a memorable soundtrack]
-  description: >-
-    A widower ties thousands of balloons to his house and finds a scout on the porch. The first ten
-    minutes hold a whole marriage.
-  influences: [Hayao Miyazaki, The tepuis of Venezuela]
-  movement: Pixar
-  artwork: {scene: house, palette: candy}
   availability: family
 
 - id: 10191
@@ -203,7 +125,8 @@
     it a new tail fin instead.
   influences: [Cressida Cowell's books, The Black Stallion (1979), Hayao Miyazaki]
   movement: DreamWorks animation
-  artwork: {scene: harbor, palette: lagoon}
+  legacy: It marked DreamWorks' turn from wisecracks toward sincere adventure.
+  artwork: {scene: mountains, palette: lagoon}
   availability: family
 
 - id: 110416
@@ -223,27 +146,8 @@
     watercolor full of spirals.
   influences: [Irish selkie folklore, My Neighbor Totoro (1988)]
   movement: Irish hand-drawn animation
+  legacy: It is the middle film of Cartoon Saloon's hand-drawn Irish folklore trilogy.
   artwork: {scene: ocean, palette: frost}
-  availability: family
-
-- id: 354912
-  title: Coco
-  release_date: 2017-10-27
-  directors: [Lee Unkrich]
-  runtime: 105
-  rating: 8.207
-  vote_count: 21987
-  origins: [American]
-  genres: [animated film, family film, musical, fantasy]
-  moods: [colorful, moving, warm, recent]
-  themes: [family, music, mortality, memory]
-  features: [a memorable soundtrack]
-  description: >-
-    A boy from a family that bans music strums the wrong guitar and crosses to the Land of the Dead.
-    Bring tissues for the last song.
-  influences: [Día de Muertos, José Guadalupe Posada's engravings]
-  movement: Pixar
-  artwork: {scene: bridge, palette: midnight}
   availability: family
 
 - id: 346648
@@ -266,5 +170,6 @@
     Grant has the time of his life as the culprit.
   influences: [Michael Bond's books, Charlie Chaplin, Frank Capra]
   movement: British family comedy
+  legacy: It has become a byword for the sequel that betters its original.
   artwork: {scene: fairground, palette: candy}
   availability: family

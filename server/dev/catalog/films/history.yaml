@@ -10,36 +10,16 @@
   moods: [psychedelic, epic, dark, hypnotic]
   themes: [the Vietnam War, madness, a point of no return]
   settings: [in the jungle]
-  features: [striking photography, a memorable soundtrack, graphic violence]
+  features: [striking photography, a memorable soundtrack, graphic violence, a Palme d'Or]
   actors: [Martin Sheen, Marlon Brando]
   description: >-
     A captain is sent upriver to kill a colonel who has made himself a god. Each stop is a little
     further from sense.
   influences: [Joseph Conrad's Heart of Darkness, 'Aguirre, the Wrath of God (1972)', Michael Herr's Dispatches]
   movement: New Hollywood
+  legacy: It shared the Palme d'Or after one of the most troubled shoots in film history.
   artwork: {scene: battlefield, palette: canyon}
   availability: independent
-
-- id: 279
-  title: Amadeus
-  release_date: 1984-09-19
-  directors: [Miloš Forman]
-  runtime: 160
-  rating: 8.029
-  vote_count: 5051
-  origins: [American]
-  genres: [period drama, drama, biopic]
-  moods: [witty, epic, tragic]
-  themes: [music, jealousy, genius, rivalry]
-  features: [an antagonist you can understand, a memorable soundtrack, an unreliable point of view]
-  actors: [F. Murray Abraham, Tom Hulce]
-  description: >-
-    A devout court composer discovers that God has given genius to a giggling brat. He is the only
-    man in Vienna who can hear how good Mozart is.
-  influences: [Peter Shaffer's play, Pushkin's Mozart and Salieri]
-  movement: The costume drama
-  artwork: {scene: stage, palette: dawn}
-  availability: mainstream
 
 - id: 25237
   title: Come and See
@@ -59,6 +39,7 @@
     fifty years.
   influences: [Ales Adamovich's collected testimonies, Elem Klimov's childhood in Stalingrad]
   movement: Soviet antiwar cinema
+  legacy: Klimov's last film is the one most often named when people ask for a true antiwar film.
   artwork: {scene: battlefield, palette: ember}
   availability: arthouse
 
@@ -82,30 +63,9 @@
     would like to see the library.
   influences: [Umberto Eco's novel, Sherlock Holmes, Piranesi's prisons]
   movement: The European historical mystery
+  legacy: It brought the detective story into the medieval film, and revived Sean Connery's career.
   artwork: {scene: castle, palette: dusk}
   availability: independent
-
-- id: 9476
-  title: A Knight's Tale
-  release_date: 2001-05-11
-  directors: [Brian Helgeland]
-  runtime: 133
-  rating: 6.895
-  vote_count: 3600
-  origins: [American]
-  genres: [adventure, comedy, sports film, romance]
-  moods: [fun, feel-good, exciting]
-  themes: [knights, underdogs]
-  settings: [in the Middle Ages]
-  features: [a memorable soundtrack]
-  actors: [Heath Ledger, Paul Bettany]
-  description: >-
-    A squire borrows his dead master's armor and takes up jousting, with Chaucer as his hype man.
-    The crowd sings Queen.
-  influences: [The Canterbury Tales, 1970s arena rock]
-  movement: The anachronistic period film
-  artwork: {scene: arena, palette: meadow}
-  availability: studio
 
 - id: 13245
   title: 'Atanarjuat: The Fast Runner'
@@ -128,7 +88,8 @@
     escapes barefoot across the sea ice.
   influences: [Inuit oral tradition]
   movement: Indigenous cinema
-  artwork: {scene: procession, palette: dawn}
+  legacy: The first feature made entirely in Inuktitut won the Caméra d'Or at Cannes.
+  artwork: {scene: snow, palette: dawn}
   availability: mainstream
 
 - id: 37861
@@ -149,6 +110,7 @@
     else entirely.
   influences: [Andrei Tarkovsky, Sergio Leone]
   movement: The acid epic
+  legacy: Its silent hero is a sketch for the one in Refn's next film, Drive.
   artwork: {scene: ocean, palette: moss}
   availability: independent
 
@@ -163,13 +125,15 @@
   genres: [family drama, drama]
   moods: [poetic, spiritual, beautiful, philosophical]
   themes: [the meaning of life, childhood, grief, faith]
-  features: [striking photography, an unconventional structure, a memorable soundtrack]
+  features: [striking photography, an unconventional structure, a memorable soundtrack,
+    a Palme d'Or]
   actors: [Brad Pitt, Jessica Chastain]
   description: >-
     A Texas boyhood is remembered in glimpses, alongside the creation of the universe. The two are
     given equal weight.
   influences: [The Book of Job, Terrence Malick's childhood in Waco]
   movement: Transcendental cinema
+  legacy: It won the Palme d'Or, and its drifting, sunlit camera has been imitated everywhere.
   artwork: {scene: suburb, palette: meadow}
   availability: mainstream
 
@@ -184,13 +148,14 @@
   genres: [drama]
   moods: [realistic, tense, thought-provoking]
   themes: [journalism, secrets, justice, faith]
-  features: [a true story behind it, an ensemble cast]
+  features: [a true story behind it, an ensemble cast, a Best Picture Oscar]
   actors: [Mark Ruffalo, Michael Keaton, Rachel McAdams]
   description: >-
     Four Boston reporters look into one priest and find a system. The drama is in door-knocking and
     a spreadsheet.
   influences: [All the President's Men (1976), The Verdict (1982)]
   movement: The procedural
+  legacy: It won Best Picture and is the closest heir to All the President's Men.
   artwork: {scene: office, palette: frost}
   availability: mainstream
 
@@ -213,29 +178,9 @@
     natural light, and you can feel the cold.
   influences: [Michael Punke's novel, Andrei Tarkovsky, Dersu Uzala (1975)]
   movement: The survival western
+  legacy: It won Leonardo DiCaprio his first Oscar, and Emmanuel Lubezki his third in a row.
   artwork: {scene: forest, palette: frost}
   availability: studio
-
-- id: 381284
-  title: Hidden Figures
-  release_date: 2016-12-10
-  directors: [Theodore Melfi]
-  runtime: 127
-  rating: 8.052
-  vote_count: 10885
-  origins: [American]
-  genres: [biopic, drama]
-  moods: [inspiring, feel-good]
-  themes: [mathematics, racism, Black lives, science]
-  features: [a true story behind it, a strong female lead]
-  actors: [Taraji P. Henson, Octavia Spencer, Janelle Monáe]
-  description: >-
-    Three Black mathematicians calculate America's way into orbit from a segregated office. John
-    Glenn will not fly until one of them checks the numbers.
-  influences: [Margot Lee Shetterly's book]
-  movement: The civil-rights drama
-  artwork: {scene: office, palette: lagoon}
-  availability: independent
 
 - id: 639933
   title: The Northman
@@ -250,11 +195,12 @@
   themes: [Vikings, revenge, mythology]
   settings: [in the Middle Ages]
   features: [graphic violence, sweeping landscapes]
-  actors: [Alexander Skarsgård, Anya Taylor-Joy, Nicole Kidman]
+  actors: [Alexander Skarsgård, Anya Taylor-Joy, Nicole Kidman, Willem Dafoe]
   description: >-
     A Viking prince poses as a slave to reach the uncle who killed his father. Archaeologists
     checked the details, down to the Valkyrie's teeth.
   influences: [Saxo Grammaticus's legend of Amleth, The Icelandic sagas, Conan the Barbarian (1982)]
   movement: The historical epic
+  legacy: It returns to the Norse legend that Shakespeare turned into Hamlet.
   artwork: {scene: mountains, palette: crimson}
   availability: studio

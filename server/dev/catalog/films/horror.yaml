@@ -1,24 +1,3 @@
-- id: 16372
-  title: The Innocents
-  release_date: 1961-11-24
-  directors: [Jack Clayton]
-  runtime: 100
-  rating: 7.5
-  vote_count: 714
-  origins: [British]
-  genres: [horror film, period drama, drama]
-  moods: [eerie, atmospheric, scary, supernatural, classic]
-  themes: [ghosts, madness, childhood]
-  features: [black-and-white photography, an unreliable point of view, a literary source]
-  actors: [Deborah Kerr]
-  description: >-
-    A governess becomes sure that two dead servants are visiting her charges. The worst apparition
-    simply stands in the reeds in broad daylight.
-  influences: [Henry James's The Turn of the Screw]
-  movement: British Gothic
-  artwork: {scene: castle, palette: dusk}
-  availability: horror
-
 - id: 805
   title: Rosemary's Baby
   release_date: 1968-06-12
@@ -37,6 +16,7 @@
     Nothing jumps out; everyone just keeps telling her that she is fine.
   influences: [Ira Levin's novel]
   movement: Psychological horror
+  legacy: It brought the devil into a modern apartment and began a decade of occult horror.
   artwork: {scene: rooftops, palette: moss}
   availability: horror
 
@@ -54,10 +34,11 @@
   features: [black-and-white photography, a small budget, no easy comfort, a cult following, graphic violence, the energy of a first feature]
   actors: [Duane Jones]
   description: >-
-    Seven strangers board up a farmhouse against the dead and fall out over the cellar. Every zombie
-    story since has lived in this house.
+    Seven people board up a farmhouse against the dead and fall out over the cellar. The living turn
+    out to be the bigger problem.
   influences: [Richard Matheson's I Am Legend, EC horror comics]
   movement: American independent horror
+  legacy: It invented the modern zombie and showed what horror could do far from Hollywood.
   artwork: {scene: house, palette: noir}
   availability: many_services
 
@@ -80,6 +61,7 @@
     cheerful, musical and sure that she never existed.
   influences: [David Pinner's novel Ritual, James Frazer's The Golden Bough]
   movement: Folk horror
+  legacy: First released as the lower half of a double bill, it now defines folk horror.
   artwork: {scene: procession, palette: gold}
   availability: horror
 
@@ -101,6 +83,7 @@
     faith. It is filmed as soberly as a case report.
   influences: [William Peter Blatty's novel, Magritte's The Empire of Light]
   movement: New Hollywood
+  legacy: It was the first horror film nominated for Best Picture.
   artwork: {scene: staircase, palette: noir}
   availability: horror
 
@@ -122,6 +105,7 @@
     remember, and far more heat and noise.
   influences: [The Ed Gein case, Hansel and Gretel]
   movement: American independent horror
+  legacy: Banned in several countries, it laid down much of the slasher film's pattern.
   artwork: {scene: field, palette: crimson}
   availability: horror
 
@@ -143,6 +127,7 @@
     blues are so loud that the soundtrack has to scream.
   influences: [Thomas De Quincey's Suspiria de Profundis, Snow White and the Seven Dwarfs (1937)]
   movement: Italian horror
+  legacy: It opens Argento's Three Mothers trilogy and is horror's great lesson in color.
   artwork: {scene: stage, palette: neon}
   availability: horror
 
@@ -165,6 +150,7 @@
     start checking the edges of every frame.
   influences: [Psycho (1960), Black Christmas (1974), Suspiria (1977)]
   movement: The slasher
+  legacy: Its huge return on a tiny budget set off the slasher boom.
   artwork: {scene: suburb, palette: ember}
   availability: horror
 
@@ -187,6 +173,7 @@
     bring back aboard grows very quickly.
   influences: [H. R. Giger, It! The Terror from Beyond Space (1958), The Texas Chain Saw Massacre (1974)]
   movement: Science-fiction horror
+  legacy: It fused horror with science fiction and gave both a new kind of heroine.
   artwork: {scene: spaceship, palette: dusk}
   availability: horror
 
@@ -209,6 +196,7 @@
     copy.
   influences: ['John W. Campbell''s Who Goes There?', The Thing from Another World (1951)]
   movement: Body horror
+  legacy: Panned in 1982, it is now the high-water mark of practical creature effects.
   artwork: {scene: snow, palette: midnight}
   availability: horror
 
@@ -223,13 +211,15 @@
   genres: [psychological thriller, thriller, crime film, horror film]
   moods: [tense, dark, scary, realistic]
   themes: [a serial killer, detectives]
-  features: [a strong female lead, a memorable villain, a literary source, graphic violence]
+  features: [a strong female lead, a memorable villain, a literary source, graphic violence,
+    a Best Picture Oscar]
   actors: [Jodie Foster, Anthony Hopkins]
   description: >-
     An FBI trainee asks one imprisoned killer for help in catching another. His price is her worst
     memory.
   influences: [Thomas Harris's novel, Alfred Hitchcock]
   movement: The serial-killer thriller
+  legacy: It swept the five top Oscars and shaped every profiler story since.
   artwork: {scene: corridor, palette: sepia}
   availability: studio
 
@@ -251,5 +241,6 @@
     helps less than you would hope.
   influences: [Halloween (1978), When a Stranger Calls (1979)]
   movement: Meta-horror
+  legacy: It revived the slasher by letting the characters know the genre.
   artwork: {scene: window, palette: canyon}
   availability: horror

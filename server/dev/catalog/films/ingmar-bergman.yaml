@@ -18,6 +18,7 @@
     game of chess, and the film is funnier than its reputation.
   influences: [Albertus Pictor's church murals, Carl Orff's Carmina Burana]
   movement: European art cinema
+  legacy: Its chess game with Death became the emblem of art cinema itself.
   artwork: {scene: beach, palette: noir}
   availability: classics
 
@@ -41,7 +42,8 @@
     returning him to the summers when he might have turned out differently.
   influences: [Strindberg's A Dream Play, The Phantom Carriage (1921)]
   movement: European art cinema
-  artwork: {scene: car, palette: meadow}
+  legacy: It won the Golden Bear and set the pattern for films that revisit a life.
+  artwork: {scene: hills, palette: meadow}
   availability: classics
 
 - id: 797
@@ -63,6 +65,7 @@
     is hard to say where one woman ends.
   influences: [Strindberg's play The Stronger, Carl Jung]
   movement: European modernism
+  legacy: Its merging women return in films from 3 Women to Mulholland Drive.
   artwork: {scene: window, palette: frost}
   availability: classics
 
@@ -85,6 +88,7 @@
     hold her.
   influences: [August Strindberg, Anton Chekhov]
   movement: The chamber film
+  legacy: It won Sven Nykvist an Oscar and was a rare subtitled nominee for Best Picture.
   artwork: {scene: corridor, palette: crimson}
   availability: classics
 
@@ -108,6 +112,7 @@
     Chopin prelude, and after that nothing can stay unsaid.
   influences: [Chopin's Prelude in A minor, Strindberg's chamber plays]
   movement: The chamber film
+  legacy: It is the only film that Ingmar and Ingrid Bergman made together.
   artwork: {scene: house, palette: canyon}
   availability: classics
 
@@ -130,5 +135,6 @@
     opens with the most generous Christmas ever filmed.
   influences: [Charles Dickens, E. T. A. Hoffmann, Hamlet]
   movement: European art cinema
+  legacy: Intended as Bergman's farewell to cinema, it won four Oscars.
   artwork: {scene: stage, palette: gold}
   availability: arthouse

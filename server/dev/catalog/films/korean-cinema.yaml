@@ -17,6 +17,7 @@
     close to farce and ends looking straight at you.
   influences: [The Hwaseong murders, Alan Moore's From Hell, Shōhei Imamura]
   movement: New Korean Cinema
+  legacy: It made Bong Joon Ho's name and is a cornerstone of modern Korean cinema.
   artwork: {scene: field, palette: gold}
   availability: independent
 
@@ -38,6 +39,7 @@
     new age, carrying a new stone.
   influences: [Buddhist parables]
   movement: New Korean Cinema
+  legacy: It was one of the first Korean films to become an art-house hit in the West.
   artwork: {scene: harbor, palette: lagoon}
   availability: arthouse
 
@@ -56,10 +58,11 @@
   features: [a plot best left unspoiled, graphic violence, no easy comfort, an antihero]
   actors: [Choi Min-sik]
   description: >-
-    A man is locked in a hotel room for fifteen years, then released without explanation. He has
+    A man is locked in a private prison for fifteen years, then released without explanation. He has
     five days, and a hammer, to find out why.
   influences: [The manga by Garon Tsuchiya and Nobuaki Minegishi, The Count of Monte Cristo]
   movement: New Korean Cinema
+  legacy: Its Grand Prix at Cannes alerted the world to Korean cinema.
   artwork: {scene: rooftops, palette: ember}
   availability: arthouse
 
@@ -83,6 +86,7 @@
     forward one astonishing carriage at a time.
   influences: [The graphic novel Le Transperceneige]
   movement: New Korean Cinema
+  legacy: Bong Joon Ho's English-language debut rehearses the class war of Parasite.
   artwork: {scene: train, palette: frost}
   availability: arthouse
 
@@ -105,6 +109,7 @@
     then starts again from another side of the door.
   influences: [Sarah Waters's novel Fingersmith]
   movement: New Korean Cinema
+  legacy: It was the first Korean film to win a BAFTA.
   artwork: {scene: house, palette: cosmos}
   availability: arthouse
 
@@ -127,6 +132,7 @@
     expect to cry at a zombie film until this one.
   influences: [George A. Romero, The Mist (2007)]
   movement: Korean genre cinema
+  legacy: It set off a wave of Korean zombie stories, in theaters and on television.
   artwork: {scene: train, palette: crimson}
   availability: horror
 
@@ -149,7 +155,8 @@
     hobby. Nothing can be proved, not even the cat.
   influences: [Haruki Murakami's Barn Burning, William Faulkner]
   movement: New Korean Cinema
-  artwork: {scene: hills, palette: dusk}
+  legacy: It was the first Korean film to reach the Oscar shortlist, a year before Parasite.
+  artwork: {scene: field, palette: dusk}
   availability: arthouse
 
 - id: 496243
@@ -164,12 +171,14 @@
   genres: [thriller, black comedy, comedy, drama]
   moods: [clever, tense, dark, recent]
   themes: [class, family, con artists, poverty]
-  features: [a sharp change of genre, a plot best left unspoiled, details that reward a second viewing, graphic violence]
+  features: [a sharp change of genre, a plot best left unspoiled,
+    details that reward a second viewing, graphic violence, a Best Picture Oscar, a Palme d'Or]
   actors: [Song Kang-ho]
   description: >-
     A family living in a half-basement talk their way, one by one, into jobs at a beautiful house.
     Then the doorbell rings on a rainy night.
   influences: [The Housemaid (1960), Claude Chabrol, Alfred Hitchcock]
   movement: New Korean Cinema
+  legacy: It was the first film not in English to win Best Picture.
   artwork: {scene: staircase, palette: meadow}
   availability: independent

@@ -18,6 +18,7 @@
     mirrors, with Bruce Lee at his peak.
   influences: [Dr. No (1962), The Lady from Shanghai (1947)]
   movement: The kung fu boom
+  legacy: Released just after Bruce Lee's death, it made kung fu a worldwide craze.
   artwork: {scene: arena, palette: gold}
   availability: classics
 
@@ -41,6 +42,7 @@
     months to shoot and involves actual hot coals.
   influences: [The folk hero Wong Fei-hung, Buster Keaton, Peking opera]
   movement: Kung fu comedy
+  legacy: It is widely held to be the peak of Jackie Chan's comic kung fu.
   artwork: {scene: train, palette: ember}
   availability: independent
 
@@ -64,6 +66,7 @@
     love. They fight across rooftops and the tips of bamboo.
   influences: [Wang Dulu's novel, A Touch of Zen (1971)]
   movement: Wuxia
+  legacy: It won four Oscars and made a subtitled film an American blockbuster.
   artwork: {scene: forest, palette: meadow}
   availability: independent
 
@@ -85,6 +88,7 @@
     bones asks when he was last sick.
   influences: [Superhero origin comics]
   movement: The realist superhero film
+  legacy: It took the superhero film apart before the boom had properly begun.
   artwork: {scene: rain, palette: cosmos}
   availability: independent
 
@@ -108,6 +112,7 @@
     Each retelling has its own color.
   influences: [Rashomon (1950), The story of Jing Ke]
   movement: Wuxia
+  legacy: It launched the era of the Chinese blockbuster and topped the American box office.
   artwork: {scene: mountains, palette: crimson}
   availability: arthouse
 
@@ -130,6 +135,7 @@
     landlady in curlers.
   influences: [Looney Tunes, The House of 72 Tenants (1973)]
   movement: Mo lei tau comedy
+  legacy: It carried Hong Kong nonsense comedy worldwide, with veterans of 1970s kung fu films.
   artwork: {scene: rooftops, palette: candy}
   availability: arthouse
 
@@ -151,6 +157,7 @@
     is entirely serious, and the injuries are realistic.
   influences: [William James's The Varieties of Religious Experience, Taxi Driver (1976)]
   movement: Superhero deconstruction
+  legacy: James Gunn made this attack on superheroes four years before Guardians of the Galaxy.
   artwork: {scene: suburb, palette: crimson}
   availability: independent
 
@@ -172,6 +179,7 @@
     the most to be angry about.
   influences: [Akira (1988), Carrie (1976)]
   movement: Found footage
+  legacy: It took found footage out of horror and into the superhero film.
   artwork: {scene: city, palette: frost}
   availability: independent
 
@@ -196,7 +204,8 @@
     to carry home a cash machine.
   influences: [Go Nagai's anime Steel Jeeg, 'Léon: The Professional (1994)']
   movement: The Italian genre revival
-  artwork: {scene: bridge, palette: lagoon}
+  legacy: It won seven David di Donatello awards and helped revive Italian genre film.
+  artwork: {scene: rooftops, palette: lagoon}
   availability: arthouse
 
 - id: 263115
@@ -217,6 +226,7 @@
     familiar claws needs a ride north.
   influences: [Shane (1953), Unforgiven (1992), Paper Moon (1973)]
   movement: Neo-western
+  legacy: It was the first live-action superhero film nominated for a screenplay Oscar.
   artwork: {scene: road, palette: sepia}
   availability: mainstream
 
@@ -238,6 +248,7 @@
     that the cousin has a point.
   influences: [Christopher Priest's and Ta-Nehisi Coates's comics, The Godfather (1972), James Bond]
   movement: Afrofuturism
+  legacy: It was the first superhero film nominated for Best Picture.
   artwork: {scene: jungle, palette: cosmos}
   availability: studio
 
@@ -260,5 +271,6 @@
     universes. It looks like a comic book being printed as you watch.
   influences: [The Miles Morales comics, Jack Kirby, Graffiti art]
   movement: Stylized computer animation
+  legacy: It won an Oscar and freed studio animation from chasing realism.
   artwork: {scene: rooftops, palette: neon}
   availability: family

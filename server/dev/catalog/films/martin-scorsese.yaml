@@ -16,6 +16,7 @@
     nightmares, all flashbulbs and animal noise.
   influences: [Jake LaMotta's memoir, On the Waterfront (1954), Body and Soul (1947)]
   movement: New Hollywood
+  legacy: It won Oscars for De Niro and its editor, and is often named the best film of the 1980s.
   artwork: {scene: arena, palette: noir}
   availability: studio
 
@@ -38,6 +39,7 @@
     Every attempt to get home makes the night worse.
   influences: [Franz Kafka, Alfred Hitchcock]
   movement: The yuppie nightmare cycle
+  legacy: Made cheaply after a bigger project collapsed, it won Scorsese Best Director at Cannes.
   artwork: {scene: rain, palette: midnight}
   availability: studio
 
@@ -60,6 +62,7 @@
     glides in through the nightclub kitchen, and you are in too.
   influences: [Nicholas Pileggi's book Wiseguy, Jules and Jim (1962)]
   movement: The modern gangster film
+  legacy: Its speed, narration and jukebox score shaped crime stories up to The Sopranos and beyond.
   artwork: {scene: cafe, palette: neon}
   availability: mainstream
 
@@ -74,13 +77,14 @@
   genres: [gangster film, crime film, thriller]
   moods: [tense, gritty, violent]
   themes: [undercover work, the mafia, betrayal, police work]
-  features: [an ensemble cast, a plot best left unspoiled, graphic violence]
+  features: [an ensemble cast, a plot best left unspoiled, graphic violence, a Best Picture Oscar]
   actors: [Leonardo DiCaprio, Matt Damon, Jack Nicholson]
   description: >-
     The Boston police have a man inside the mob, and the mob has a man inside the police. Each is
     assigned to find the other.
   influences: [Infernal Affairs (2002), The Whitey Bulger case]
   movement: The modern gangster film
+  legacy: It finally won Scorsese his directing Oscar, along with Best Picture.
   artwork: {scene: rooftops, palette: frost}
   availability: independent
 
@@ -103,7 +107,8 @@
     hurricane closes in, and the staff all seem rehearsed.
   influences: [Dennis Lehane's novel, Val Lewton's horror films, Laura (1944)]
   movement: Gothic noir
-  artwork: {scene: harbor, palette: moss}
+  legacy: It is Scorsese's tribute to the shadowy B pictures of the 1940s.
+  artwork: {scene: staircase, palette: moss}
   availability: mainstream
 
 - id: 106646
@@ -118,11 +123,12 @@
   moods: [outrageous, funny, frantic]
   themes: [greed, money, drugs, ambition]
   features: [an antihero, a true story behind it]
-  actors: [Leonardo DiCaprio, Margot Robbie, Jonah Hill]
+  actors: [Leonardo DiCaprio, Margot Robbie, Jonah Hill, Matthew McConaughey]
   description: >-
     A penny-stock salesman builds an empire on fraud and explains it straight to camera. The high
     point is a man trying to reach his own car.
   influences: [Jordan Belfort's memoir, GoodFellas (1990)]
   movement: Satire of excess
+  legacy: It applies the rise-and-fall shape of GoodFellas to finance.
   artwork: {scene: ocean, palette: gold}
   availability: independent

@@ -1,26 +1,3 @@
-- id: 2671
-  title: Ring
-  original_title: リング
-  alternative_titles: [Ringu]
-  release_date: 1998-01-31
-  directors: [Hideo Nakata]
-  runtime: 96
-  rating: 7.098
-  vote_count: 1803
-  origins: [Japanese]
-  genres: [horror film, mystery]
-  moods: [eerie, scary, slow, supernatural]
-  themes: [ghosts, a curse, journalism]
-  features: [a literary source]
-  actors: [Hiroyuki Sanada]
-  description: >-
-    A reporter watches a videotape that is said to kill in seven days, and then the phone rings. The
-    dread builds like damp.
-  influences: [Kōji Suzuki's novel, The ghost story of Okiku, The Innocents (1961)]
-  movement: J-horror
-  artwork: {scene: rain, palette: moss}
-  availability: horror
-
 - id: 2667
   title: The Blair Witch Project
   alternative_titles: [Blair Witch]
@@ -40,28 +17,8 @@
     is sticks, stones and their faces.
   influences: [The television series In Search of..., The Legend of Boggy Creek (1972)]
   movement: Found footage
+  legacy: It popularized found footage and pioneered marketing a film on the internet.
   artwork: {scene: forest, palette: noir}
-  availability: horror
-
-- id: 1933
-  title: The Others
-  release_date: 2001-08-02
-  directors: [Alejandro Amenábar]
-  runtime: 101
-  rating: 7.62
-  vote_count: 7618
-  origins: [Spanish, American]
-  genres: [horror film, mystery]
-  moods: [eerie, atmospheric, scary, supernatural, sad]
-  themes: [ghosts, motherhood, isolation]
-  features: [a plot best left unspoiled, details that reward a second viewing]
-  actors: [Nicole Kidman]
-  description: >-
-    In a fogbound mansion, a mother keeps every curtain shut to protect her children from the light.
-    Someone keeps opening them.
-  influences: [Henry James's The Turn of the Screw, The Changeling (1980)]
-  movement: Gothic revival
-  artwork: {scene: window, palette: frost}
   availability: horror
 
 - id: 170
@@ -83,29 +40,8 @@
     come, can run.
   influences: [John Wyndham's The Day of the Triffids, George A. Romero]
   movement: The zombie revival
-  artwork: {scene: bridge, palette: crimson}
-  availability: horror
-
-- id: 6537
-  title: The Orphanage
-  original_title: El orfanato
-  release_date: 2007-10-11
-  directors: [J. A. Bayona]
-  runtime: 105
-  rating: 7.229
-  vote_count: 3284
-  origins: [Spanish]
-  genres: [horror film, mystery, drama]
-  moods: [sad, scary, supernatural, moving]
-  themes: [ghosts, motherhood, grief, a disappearance]
-  features: [a plot best left unspoiled, jump scares]
-  actors: [Belén Rueda]
-  description: >-
-    A woman reopens the seaside home where she grew up, and her son makes some invisible friends.
-    They like to play treasure hunts.
-  influences: [Peter Pan, The Innocents (1961)]
-  movement: Spanish Gothic
-  artwork: {scene: harbor, palette: dusk}
+  legacy: It brought the zombie film back to life and popularized the running kind.
+  artwork: {scene: city, palette: crimson}
   availability: horror
 
 - id: 13310
@@ -127,6 +63,7 @@
     has been for a long time.
   influences: [John Ajvide Lindqvist's novel]
   movement: Nordic horror
+  legacy: It returned sadness and seriousness to the vampire film in the year of Twilight.
   artwork: {scene: snow, palette: dusk}
   availability: horror
 
@@ -149,49 +86,8 @@
     two men chatting by an office coffee machine?
   influences: [The Evil Dead (1981), H. P. Lovecraft]
   movement: Meta-horror
+  legacy: It did for the monster movie what Scream had done for the slasher.
   artwork: {scene: forest, palette: ember}
-  availability: horror
-
-- id: 82507
-  title: Sinister
-  release_date: 2012-10-04
-  directors: [Scott Derrickson]
-  runtime: 110
-  rating: 6.872
-  vote_count: 6384
-  origins: [American]
-  genres: [horror film, mystery]
-  moods: [scary, disturbing, supernatural]
-  themes: [writers, murder, family]
-  features: [jump scares, no easy comfort, graphic violence]
-  actors: [Ethan Hawke]
-  description: >-
-    A true-crime writer finds a box of home movies in his new attic. They have cheerful titles, and
-    he should not watch them.
-  influences: [Ring (1998)]
-  movement: Blumhouse horror
-  artwork: {scene: window, palette: ember}
-  availability: horror
-
-- id: 138843
-  title: The Conjuring
-  release_date: 2013-07-18
-  directors: [James Wan]
-  runtime: 112
-  rating: 7.544
-  vote_count: 13368
-  origins: [American]
-  genres: [horror film]
-  moods: [scary, supernatural, tense]
-  themes: [ghosts, possession, family]
-  features: [jump scares]
-  actors: [Vera Farmiga, Patrick Wilson]
-  description: >-
-    A family with five daughters moves into a farmhouse where the clocks stop at 3:07. A game of
-    hide-and-clap will ruin clapping for you.
-  influences: [Ed and Lorraine Warren's case files, The Haunting (1963)]
-  movement: The haunted-house revival
-  artwork: {scene: staircase, palette: sepia}
   availability: horror
 
 - id: 310131
@@ -213,6 +109,7 @@
     peekaboo. The twins say that the goat talks to them.
   influences: [Seventeenth-century diaries and court records, The Shining (1980)]
   movement: Folk horror
+  legacy: Robert Eggers's debut led the folk-horror revival and introduced Anya Taylor-Joy.
   artwork: {scene: forest, palette: dusk}
   availability: horror
 
@@ -235,7 +132,8 @@
     outside, is terribly reasonable.
   influences: [Straw Dogs (1971), The Washington hardcore scene]
   movement: The siege film
-  artwork: {scene: stage, palette: moss}
+  legacy: It renews the siege film in the line of Assault on Precinct 13.
+  artwork: {scene: corridor, palette: moss}
   availability: horror
 
 - id: 419430
@@ -256,6 +154,7 @@
     awkward remark means something else the second time.
   influences: [The Stepford Wives (1975), Rosemary's Baby (1968), Night of the Living Dead (1968)]
   movement: The social thriller
+  legacy: It made Jordan Peele the first Black winner of the original-screenplay Oscar.
   artwork: {scene: suburb, palette: midnight}
   availability: horror
 
@@ -277,5 +176,6 @@
     the dark corners of the ceiling.
   influences: [Don't Look Now (1973), Rosemary's Baby (1968), Ordinary People (1980)]
   movement: Art horror
+  legacy: Ari Aster's debut became the reference point for horror about grief.
   artwork: {scene: house, palette: gold}
   availability: horror

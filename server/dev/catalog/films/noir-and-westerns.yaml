@@ -16,6 +16,8 @@
     claims man who can smell a fraud.
   influences: [James M. Cain's novella, German Expressionism]
   movement: Film noir
+  legacy: >-
+    It set the pattern of film noir: the voice-over, the blinds and the fatal woman.
   artwork: {scene: train, palette: noir}
   availability: classics
 
@@ -37,6 +39,7 @@
     tilt, the zither plays, and the witnesses cannot agree.
   influences: [German Expressionism, Graham Greene's research in occupied Vienna]
   movement: British noir
+  legacy: A 1999 British Film Institute poll named it the best British film of the century.
   artwork: {scene: fairground, palette: sepia}
   availability: classics
 
@@ -60,6 +63,7 @@
     story from her swimming pool, face down.
   influences: [Silent-era Hollywood, Great Expectations]
   movement: Film noir
+  legacy: It is the film that all of Hollywood's self-portraits are compared with.
   artwork: {scene: staircase, palette: gold}
   availability: classics
 
@@ -81,6 +85,7 @@
     looks like a fairy tale remembered during a fever.
   influences: [Davis Grubb's novel, D. W. Griffith, German Expressionism]
   movement: Southern Gothic
+  legacy: It failed so badly that Charles Laughton never directed again, and is now a classic.
   artwork: {scene: house, palette: midnight}
   availability: classics
 
@@ -104,6 +109,7 @@
     way. Morricone's score does most of the talking.
   influences: [Yojimbo (1961), Mathew Brady's Civil War photographs]
   movement: The spaghetti western
+  legacy: It completes the Dollars trilogy and is the best known of all spaghetti westerns.
   artwork: {scene: desert, palette: gold}
   availability: classics
 
@@ -126,6 +132,7 @@
     clearly, and says that she did not.
   influences: [This Gun for Hire (1942), American film noir]
   movement: French noir
+  legacy: Its silent professional is the ancestor of The Killer, Ghost Dog and Drive.
   artwork: {scene: rain, palette: frost}
   availability: classics
 
@@ -148,6 +155,7 @@
     night. He is always one step behind how bad it is.
   influences: [Raymond Chandler, The California water wars]
   movement: New Hollywood
+  legacy: It defined neo-noir, and its Oscar-winning script is a fixture of screenwriting classes.
   artwork: {scene: city, palette: canyon}
   availability: independent
 
@@ -162,14 +170,15 @@
   genres: [western, drama]
   moods: [dark, gritty, melancholy]
   themes: [revenge, old age, guilt]
-  features: [an antihero, sweeping landscapes]
+  features: [an antihero, sweeping landscapes, a Best Picture Oscar]
   actors: [Clint Eastwood, Gene Hackman, Morgan Freeman]
   description: >-
     A widowed pig farmer who used to kill people takes one more job. He can barely get on his horse,
     and every death is slow and counted.
   influences: [Sergio Leone, Don Siegel, Glendon Swarthout's The Shootist]
   movement: The revisionist western
-  artwork: {scene: field, palette: dusk}
+  legacy: Eastwood took apart his own legend and made one of the few westerns to win Best Picture.
+  artwork: {scene: desert, palette: dusk}
   availability: studio
 
 - id: 2118
@@ -186,12 +195,13 @@
   themes: [corruption, detectives, murder]
   settings: [in Los Angeles]
   features: [an ensemble cast, a plot best left unspoiled, a literary source, graphic violence]
-  actors: [Russell Crowe, Guy Pearce, Kim Basinger]
+  actors: [Russell Crowe, Guy Pearce, Kim Basinger, Kevin Spacey]
   description: >-
     Three policemen who despise each other pull at the same coffee-shop massacre. Each has to give
     up the thing that made his career.
   influences: [James Ellroy's novel, In a Lonely Place (1950), Kiss Me Deadly (1955)]
   movement: Neo-noir
+  legacy: It won two Oscars and is the most admired Los Angeles noir since Chinatown.
   artwork: {scene: car, palette: crimson}
   availability: independent
 
@@ -213,6 +223,7 @@
     night train robbery is lit like a séance.
   influences: [Ron Hansen's novel, Days of Heaven (1978), Andrew Wyeth]
   movement: The revisionist western
+  legacy: Little seen on release, it is now a touchstone for cinematographers.
   artwork: {scene: train, palette: sepia}
   availability: mainstream
 
@@ -234,5 +245,6 @@
     quarter of an hour he only digs.
   influences: [Upton Sinclair's Oil!, The Treasure of the Sierra Madre (1948)]
   movement: The American epic
+  legacy: It won two Oscars and sits near the top of most polls of this century's films.
   artwork: {scene: field, palette: crimson}
   availability: independent

@@ -16,7 +16,8 @@
     see the robbery.
   influences: [The Killing (1956), City on Fire (1987)]
   movement: 1990s American independent cinema
-  artwork: {scene: procession, palette: crimson}
+  legacy: Tarantino's debut changed the sound of American independent film.
+  artwork: {scene: car, palette: crimson}
   availability: independent
 
 - id: 680
@@ -31,13 +32,15 @@
   moods: [stylish, violent, witty]
   themes: [hitmen, redemption]
   settings: [in Los Angeles]
-  features: [an unconventional structure, interlocking stories, sharp dialogue, a memorable soundtrack, graphic violence]
+  features: [an unconventional structure, interlocking stories, sharp dialogue,
+    a memorable soundtrack, graphic violence, a Palme d'Or]
   actors: [John Travolta, Samuel L. Jackson, Uma Thurman]
   description: >-
     Two hitmen, a boxer and the boss's wife have a very eventful couple of days, out of order. They
     would all rather be discussing burgers.
   influences: [Elmore Leonard, Band of Outsiders (1964), Black Sabbath (1963)]
   movement: Postmodern crime cinema
+  legacy: It won the Palme d'Or and was imitated for the rest of the decade.
   artwork: {scene: cafe, palette: midnight}
   availability: mainstream
 
@@ -60,6 +63,8 @@
     bondsman buys a Delfonics tape because she likes it.
   influences: [Elmore Leonard's novel Rum Punch, Foxy Brown (1974)]
   movement: Postmodern crime cinema
+  legacy: >-
+    Tarantino's only adaptation of a novel gave Pam Grier a great role two decades after Coffy.
   artwork: {scene: car, palette: lagoon}
   availability: studio
 
@@ -82,6 +87,7 @@
     means fighting eighty-odd swordsmen in a Tokyo nightclub.
   influences: [Lady Snowblood (1973), Shaw Brothers kung fu films, Sergio Leone]
   movement: Grindhouse homage
+  legacy: It sent a new audience back to the samurai and kung fu films of the 1970s.
   artwork: {scene: snow, palette: gold}
   availability: studio
 
@@ -103,6 +109,7 @@
     conversations, over milk, strudel and three glasses of whisky.
   influences: [The Dirty Dozen (1967), Sergio Leone]
   movement: Revisionist war film
+  legacy: It began Tarantino's rewritings of history and made Christoph Waltz a star.
   artwork: {scene: stage, palette: sepia}
   availability: studio
 
@@ -118,11 +125,12 @@
   moods: [violent, stylish, exciting]
   themes: [revenge, slavery, friendship]
   features: [a memorable villain, sharp dialogue, graphic violence]
-  actors: [Jamie Foxx, Christoph Waltz, Leonardo DiCaprio]
+  actors: [Jamie Foxx, Christoph Waltz, Leonardo DiCaprio, Samuel L. Jackson]
   description: >-
     A freed slave and a courteous German bounty hunter ride to Mississippi to find his wife. To get
     through the gate they have to stay for dinner.
   influences: [Django (1966), Mandingo (1975), The Siegfried legend]
   movement: Spaghetti western revival
-  artwork: {scene: mountains, palette: canyon}
+  legacy: It turned the spaghetti western on American slavery and won two Oscars.
+  artwork: {scene: desert, palette: canyon}
   availability: independent

@@ -9,13 +9,14 @@
   genres: [romance, drama, war film]
   moods: [romantic, witty, bittersweet, classic]
   themes: [sacrifice, love, the Second World War, exile]
-  features: [black-and-white photography, sharp dialogue]
+  features: [black-and-white photography, sharp dialogue, a Best Picture Oscar]
   actors: [Humphrey Bogart, Ingrid Bergman]
   description: >-
     A nightclub owner who sticks his neck out for nobody holds two tickets out of wartime Morocco.
     Then the woman who left him walks in with her husband.
   influences: [The play Everybody Comes to Rick's, Algiers (1938)]
   movement: Classical Hollywood
+  legacy: It won Best Picture and stands as the studio system's happiest accident.
   artwork: {scene: cafe, palette: noir}
   availability: classics
 
@@ -38,6 +39,7 @@
     talk, and that is enough.
   influences: [Éric Rohmer, A night Richard Linklater spent walking in Philadelphia]
   movement: American independent cinema
+  legacy: It began a trilogy filmed at nine-year intervals and defined the walk-and-talk romance.
   artwork: {scene: train, palette: dusk}
   availability: studio
 
@@ -52,13 +54,14 @@
   genres: [romance, period drama, drama]
   moods: [epic, romantic, sad, tragic]
   themes: [a disaster, the sea, class, love]
-  features: [a memorable soundtrack]
+  features: [a memorable soundtrack, a Best Picture Oscar]
   actors: [Leonardo DiCaprio, Kate Winslet]
   description: >-
     A first-class fiancée and a third-class artist have four days on the world's largest ship. The
     film shows you every deck, so that you feel each one go.
   influences: [A Night to Remember (1958), Romeo and Juliet]
   movement: The Hollywood epic
+  legacy: It won eleven Oscars and was the first film to earn a billion dollars.
   artwork: {scene: ocean, palette: midnight}
   availability: independent
 
@@ -81,6 +84,7 @@
     to hide her in places the technicians will not look.
   influences: [Alexander Pope's Eloisa to Abelard, 'Je t''aime, je t''aime (1968)']
   movement: Postmodern romance
+  legacy: Its Oscar-winning script made science fiction a way to talk about breaking up.
   artwork: {scene: beach, palette: frost}
   availability: mainstream
 
@@ -103,6 +107,7 @@
     plays in real time, and the small talk does not hold.
   influences: [Before Sunrise (1995), Éric Rohmer]
   movement: American independent cinema
+  legacy: It showed that a sequel could let its characters age along with the actors.
   artwork: {scene: cafe, palette: gold}
   availability: mainstream
 
@@ -124,6 +129,7 @@
     version has mud on its hems and a famous flex of the hand.
   influences: [Jane Austen's novel, Robert Altman]
   movement: British heritage film
+  legacy: Joe Wright's first feature gave the Austen film a looser, earthier style.
   artwork: {scene: field, palette: meadow}
   availability: independent
 
@@ -138,13 +144,14 @@
   genres: [coming-of-age story, drama, romance]
   moods: [tender, queer, moving, quiet, beautiful]
   themes: [identity, growing up, loneliness, Black lives]
-  features: [striking photography, a memorable soundtrack]
+  features: [striking photography, a memorable soundtrack, a Best Picture Oscar]
   actors: [Mahershala Ali]
   description: >-
     Three actors play one guarded boy from Miami at three ages. A swimming lesson and a meal in a
     diner say what he cannot.
   influences: [Tarell Alvin McCraney's play, Wong Kar-wai, Three Times (2005)]
   movement: Contemporary queer cinema
+  legacy: It was the first Best Picture winner with an all-Black cast and a gay lead character.
   artwork: {scene: ocean, palette: cosmos}
   availability: studio
 
@@ -167,6 +174,7 @@
     There are bicycles, apricots and a speech that every child should hear.
   influences: [André Aciman's novel, À Nos Amours (1983), Bernardo Bertolucci]
   movement: Contemporary queer cinema
+  legacy: A landmark of queer romance, it won James Ivory his first Oscar at eighty-nine.
   artwork: {scene: hills, palette: lagoon}
   availability: arthouse
 
@@ -188,6 +196,7 @@
     own idea of how to look after him.
   influences: [Rebecca (1940), Cristóbal Balenciaga, The Passionate Friends (1949)]
   movement: Gothic romance
+  legacy: It renews the Gothic romance of Rebecca, and won an Oscar for its costumes.
   artwork: {scene: staircase, palette: moss}
   availability: independent
 
@@ -211,6 +220,7 @@
     subject has been looking back.
   influences: [The myth of Orpheus and Eurydice, The Piano (1993), Persona (1966)]
   movement: Cinema of the female gaze
+  legacy: It won the screenplay prize at Cannes and became central to talk of the female gaze.
   artwork: {scene: beach, palette: ember}
   availability: arthouse
 
@@ -233,5 +243,6 @@
     married, and nobody behaves badly, which makes it harder.
   influences: [Celine Song's own reunion with a childhood friend, The Korean idea of in-yeon]
   movement: Asian American cinema
+  legacy: Celine Song's debut, an heir to Brief Encounter, was nominated for Best Picture.
   artwork: {scene: fairground, palette: dusk}
   availability: independent

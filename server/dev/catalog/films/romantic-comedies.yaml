@@ -17,6 +17,7 @@
     guide neglects to mention that he is a reporter.
   influences: [It Happened One Night (1934)]
   movement: Hollywood on the Tiber
+  legacy: It made Audrey Hepburn a star and won her an Oscar.
   artwork: {scene: staircase, palette: sepia}
   availability: classics
 
@@ -38,6 +39,7 @@
     engaged to a millionaire and is thrilled.
   influences: [Fanfare of Love (1935), Scarface (1932)]
   movement: Screwball comedy
+  legacy: It helped weaken Hollywood's censorship code, and topped a BBC poll of comedies.
   artwork: {scene: train, palette: candy}
   availability: classics
 
@@ -53,13 +55,14 @@
   moods: [bittersweet, witty, unsentimental, classic]
   themes: [work, loneliness, love]
   settings: [in New York, around Christmas]
-  features: [black-and-white photography, sharp dialogue]
+  features: [black-and-white photography, sharp dialogue, a Best Picture Oscar]
   actors: [Jack Lemmon, Shirley MacLaine]
   description: >-
     A clerk gets ahead by lending his apartment to cheating executives. Then he learns who his boss
     has been taking there.
   influences: [Brief Encounter (1945), The Crowd (1928), Ernst Lubitsch]
   movement: Classical Hollywood comedy
+  legacy: It won Best Picture and remains the model for romantic comedy with real sadness in it.
   artwork: {scene: office, palette: noir}
   availability: classics
 
@@ -82,6 +85,7 @@
     better leaves or better sweaters.
   influences: [Annie Hall (1977), Rob Reiner and Nora Ephron's own conversations]
   movement: The modern romantic comedy
+  legacy: It wrote the rules for the romantic comedies of the 1990s.
   artwork: {scene: bridge, palette: gold}
   availability: studio
 
@@ -105,6 +109,7 @@
     happiness requires the one thing she cannot plot: saying hello.
   influences: [Jacques Prévert, Juarez Machado's paintings, François Truffaut]
   movement: French poetic whimsy
+  legacy: It became one of the most successful French films ever released abroad.
   artwork: {scene: cafe, palette: crimson}
   availability: arthouse
 
@@ -126,6 +131,7 @@
     Falling in love gives him somewhere to fly.
   influences: [Jacques Tati, Astaire and Rogers musicals]
   movement: Art-house romance
+  legacy: It won Best Director at Cannes and first revealed Adam Sandler as a serious actor.
   artwork: {scene: corridor, palette: cosmos}
   availability: studio
 
@@ -148,6 +154,7 @@
     wrong. One party plays in split screen, expectations beside reality.
   influences: [Annie Hall (1977), The Graduate (1967)]
   movement: Indie romance
+  legacy: It turned the romantic comedy against its own hero's illusions.
   artwork: {scene: city, palette: meadow}
   availability: mainstream
 
@@ -168,7 +175,8 @@
     A magazine intern answers a classified ad seeking a partner for time travel. The man who placed
     it is so sincere that she starts the training.
   influences: [A 1997 classified ad in Backwoods Home Magazine]
-  movement: Mumblecore
+  movement: American independent cinema
+  legacy: This small Sundance prizewinner took its director straight to Jurassic World.
   artwork: {scene: forest, palette: dawn}
   availability: independent
 
@@ -182,7 +190,7 @@
   origins: [American]
   genres: [romantic comedy, comedy, romance, drama]
   moods: [warm, funny, hopeful, unsentimental]
-  themes: [mental health, starting over, family, dance]
+  themes: [mental health, starting over, family, dance, heartbreak]
   features: [sharp dialogue, a literary source]
   actors: [Bradley Cooper, Jennifer Lawrence, Robert De Niro]
   description: >-
@@ -190,6 +198,7 @@
     will help him, if he enters a dance contest.
   influences: [Matthew Quick's novel, Screwball comedy]
   movement: Modern screwball
+  legacy: It updated screwball comedy and was nominated in all four acting categories at the Oscars.
   artwork: {scene: suburb, palette: lagoon}
   availability: mainstream
 
@@ -211,6 +220,7 @@
     out, quietly, to be about his dad.
   influences: [Groundhog Day (1993)]
   movement: British romantic comedy
+  legacy: Richard Curtis used the form he had perfected to make a film about family instead.
   artwork: {scene: beach, palette: frost}
   availability: studio
 
@@ -232,6 +242,7 @@
     The couple it happened to wrote the script.
   influences: [Kumail Nanjiani and Emily V. Gordon's courtship, Four Weddings and a Funeral (1994)]
   movement: The Apatow school
+  legacy: It helped revive the romantic comedy and earned its writers an Oscar nomination.
   artwork: {scene: stage, palette: dawn}
   availability: studio
 
@@ -254,5 +265,6 @@
     float; she has not.
   influences: [Groundhog Day (1993)]
   movement: High-concept comedy
-  artwork: {scene: desert, palette: lagoon}
+  legacy: It renewed the Groundhog Day idea and broke the Sundance sales record by 69 cents.
+  artwork: {scene: car, palette: lagoon}
   availability: studio

@@ -17,7 +17,8 @@
     galaxy looks scuffed and lived in, which is why you believe it.
   influences: [The Hidden Fortress (1958), Flash Gordon serials, Joseph Campbell]
   movement: Space opera
-  artwork: {scene: desert, palette: cosmos}
+  legacy: It changed how Hollywood makes, sells and continues its films.
+  artwork: {scene: spaceship, palette: cosmos}
   availability: family
 
 - id: 105
@@ -38,6 +39,7 @@
     first ten minutes goes to waste.
   influences: [The Time Machine (1960), Frank Capra]
   movement: The blockbuster era
+  legacy: The biggest hit of 1985 is still taught as a model of setup and payoff.
   artwork: {scene: car, palette: ember}
   availability: family
 
@@ -60,6 +62,7 @@
     ward. He starts to hope that the doctors are right.
   influences: [La Jetée (1962), Vertigo (1958)]
   movement: Tech noir
+  legacy: It turned a French short made of still photographs into a Hollywood hit.
   artwork: {scene: city, palette: sepia}
   availability: studio
 
@@ -84,6 +87,7 @@
     and the aria is by a blue alien.
   influences: [Moebius, Jean-Claude Mézières's Valérian]
   movement: Cinéma du look
+  legacy: It put French comic-book futurism on screen at blockbuster scale.
   artwork: {scene: city, palette: candy}
   availability: arthouse
 
@@ -105,6 +109,7 @@
     stray eyelash could end it.
   influences: [Brave New World, Frank Lloyd Wright's architecture]
   movement: Biopunk
+  legacy: A flop on release, it became shorthand in real debates about genetics.
   artwork: {scene: staircase, palette: gold}
   availability: independent
 
@@ -126,6 +131,7 @@
     follows, with kung fu.
   influences: [Ghost in the Shell (1995), Baudrillard's Simulacra and Simulation, Hong Kong action cinema]
   movement: Cyberpunk
+  legacy: It brought Hong Kong wirework to Hollywood and made bullet time famous.
   artwork: {scene: corridor, palette: moss}
   availability: studio
 
@@ -148,6 +154,7 @@
     have built the ship, and it works.
   influences: [Star Trek and its fans]
   movement: Affectionate parody
+  legacy: It is the parody that Star Trek fans count as one of their own.
   artwork: {scene: planet, palette: lagoon}
   availability: mainstream
 
@@ -163,12 +170,13 @@
   moods: [dystopian, gritty, intense, moving]
   themes: [hope, immigrants, survival, the end of the world]
   features: [long takes, a literary source, graphic violence]
-  actors: [Clive Owen, Julianne Moore]
+  actors: [Clive Owen, Julianne Moore, Michael Caine]
   description: >-
     Eighteen years after the last baby was born, a burnt-out official is asked to escort one refugee
     to the coast. The camera follows him through it all without blinking.
   influences: [P. D. James's novel, The Battle of Algiers (1966)]
   movement: Dystopian realism
+  legacy: Its long takes changed how action is filmed, and its reputation has only grown.
   artwork: {scene: battlefield, palette: moss}
   availability: mainstream
 
@@ -190,6 +198,7 @@
     something on his face.
   influences: [Apartheid-era District Six, Alive in Joburg (2005)]
   movement: Political science fiction
+  legacy: A debut from South Africa, it was a rare science-fiction nominee for Best Picture.
   artwork: {scene: rooftops, palette: canyon}
   availability: studio
 
@@ -211,6 +220,7 @@
     over steak and eggs.
   influences: [The Terminator (1984), Witness (1985), Akira (1988)]
   movement: Tech noir
+  legacy: An original hit in an age of franchises, it led Rian Johnson to Star Wars.
   artwork: {scene: field, palette: midnight}
   availability: independent
 
@@ -233,6 +243,7 @@
     planet is disco.
   influences: [Andy Weir's novel, Robinson Crusoe, The Apollo 13 mission]
   movement: Hard science fiction
+  legacy: It revived the optimistic, problem-solving space film in the line of Apollo 13.
   artwork: {scene: planet, palette: canyon}
   availability: independent
 
@@ -247,12 +258,13 @@
   genres: [science-fiction film, comedy, martial-arts film, action film]
   moods: [imaginative, frantic, moving, absurd, mind-bending, recent]
   themes: [parallel universes, motherhood, immigrants, the meaning of life]
-  features: [a strong female lead, a sharp change of genre]
-  actors: [Michelle Yeoh, Ke Huy Quan]
+  features: [a strong female lead, a sharp change of genre, a Best Picture Oscar]
+  actors: [Michelle Yeoh, Ke Huy Quan, Jamie Lee Curtis]
   description: >-
     A laundromat owner is called to save the multiverse in the middle of a tax audit. It will make
     you cry at two rocks.
   influences: [The Matrix (1999), Wong Kar-wai, Mind Game (2004)]
   movement: Maximalist cinema
+  legacy: It won seven Oscars, including Best Picture and Best Actress for Michelle Yeoh.
   artwork: {scene: office, palette: cosmos}
   availability: mainstream

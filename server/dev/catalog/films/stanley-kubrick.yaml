@@ -16,6 +16,7 @@
     Their colonel argues the case in a château a short drive from the trenches.
   influences: [Humphrey Cobb's novel, Max Ophüls]
   movement: Antiwar cinema
+  legacy: It made Kubrick's reputation and went unshown in France until 1975.
   artwork: {scene: battlefield, palette: sepia}
   availability: classics
 
@@ -38,6 +39,7 @@
     be polite about it. Peter Sellers plays three of the people not helping.
   influences: [Peter George's novel Red Alert, Herman Kahn's On Thermonuclear War]
   movement: Cold War satire
+  legacy: It is the political satire that all later ones are compared with.
   artwork: {scene: office, palette: noir}
   availability: classics
 
@@ -59,6 +61,7 @@
     investigate is run by a computer with the gentlest voice in cinema.
   influences: [Arthur C. Clarke's story The Sentinel, Universe (1960)]
   movement: Modernist science fiction
+  legacy: It made science fiction a serious form, and every space film since has had to answer it.
   artwork: {scene: spaceship, palette: midnight}
   availability: independent
 
@@ -80,7 +83,8 @@
     to decide whether he or the cure is worse.
   influences: [Anthony Burgess's novel, Pop art]
   movement: Dystopian satire
-  artwork: {scene: bridge, palette: canyon}
+  legacy: Kubrick withdrew it in Britain, where it stayed out of circulation until after his death.
+  artwork: {scene: corridor, palette: canyon}
   availability: studio
 
 - id: 3175
@@ -101,6 +105,7 @@
     candles alone, and every frame could hang in a gallery.
   influences: [Thackeray's novel, William Hogarth, Thomas Gainsborough]
   movement: Historical picaresque
+  legacy: Coolly received despite four Oscars, it is now often ranked with Kubrick's best.
   artwork: {scene: hills, palette: canyon}
   availability: independent
 
@@ -116,12 +121,14 @@
   moods: [scary, eerie, atmospheric, supernatural]
   themes: [isolation, madness, ghosts, writers]
   settings: [in the bitter cold]
-  features: [details that reward a second viewing, a literary source, graphic violence]
+  features: [details that reward a second viewing, a literary source, graphic violence,
+    a Stephen King story behind it]
   actors: [Jack Nicholson, Shelley Duvall]
   description: >-
     A would-be novelist takes his family to look after a snowbound hotel. The terror comes in bright
     light, down long corridors, at the speed of a tricycle.
   influences: [Stephen King's novel, Eraserhead (1977), Freud's essay The Uncanny]
   movement: Psychological horror
+  legacy: It met mixed reviews and became one of the most studied horror films ever made.
   artwork: {scene: corridor, palette: frost}
   availability: horror

@@ -17,6 +17,7 @@
     You barely see the thing, which is why it works.
   influences: [Peter Benchley's novel, Moby-Dick, Alfred Hitchcock]
   movement: The first summer blockbuster
+  legacy: Its wide release and television advertising created the summer blockbuster.
   artwork: {scene: ocean, palette: midnight}
   availability: studio
 
@@ -40,6 +41,7 @@
     making it up as he goes.
   influences: [Republic adventure serials, James Bond, Secret of the Incas (1954)]
   movement: The blockbuster era
+  legacy: It rebuilt the Saturday serial as the model for the modern adventure film.
   artwork: {scene: jungle, palette: gold}
   availability: studio
 
@@ -63,6 +65,7 @@
     child height, where adults are mostly keys and flashlights.
   influences: [Spielberg's childhood after his parents' divorce, Peter Pan]
   movement: Suburban fantasy
+  legacy: It was the highest-grossing film in the world for a decade.
   artwork: {scene: suburb, palette: cosmos}
   availability: family
 
@@ -85,6 +88,7 @@
     cup of water announces the star.
   influences: [Michael Crichton's novel, King Kong (1933), Ray Harryhausen]
   movement: The digital effects revolution
+  legacy: Its dinosaurs turned Hollywood toward computer-generated creatures for good.
   artwork: {scene: jungle, palette: ember}
   availability: independent
 
@@ -99,13 +103,15 @@
   genres: [war film, biopic, period drama, drama]
   moods: [devastating, moving, sad]
   themes: [the Holocaust, the Second World War, courage, a change of character]
-  features: [black-and-white photography, a true story behind it, graphic violence]
+  features: [black-and-white photography, a true story behind it, graphic violence,
+    a Best Picture Oscar]
   actors: [Liam Neeson, Ralph Fiennes]
   description: >-
     A charming profiteer comes to occupied Kraków for cheap Jewish labor. Somewhere along the way,
     without a speech, he starts spending his fortune on lives.
   influences: [Thomas Keneally's book Schindler's Ark, Shoah (1985)]
   movement: Historical realism
+  legacy: It won seven Oscars and led Spielberg to found an archive of survivors' testimony.
   artwork: {scene: train, palette: noir}
   availability: independent
 
@@ -123,11 +129,12 @@
   features: [graphic violence]
   actors: [Tom Hanks, Matt Damon]
   description: >-
-    Eight men who survived Omaha Beach are sent inland to bring one paratrooper home. They argue
+    Days after Omaha Beach, eight men are sent inland to bring one paratrooper home. They argue
     about the arithmetic the whole way.
   influences: [Robert Capa's D-Day photographs, The story of the Niland brothers]
   movement: Combat realism
-  artwork: {scene: beach, palette: moss}
+  legacy: Its opening changed how combat looks in films, television and games.
+  artwork: {scene: battlefield, palette: moss}
   availability: studio
 
 - id: 640
@@ -148,5 +155,6 @@
     himself. The only person he can call at Christmas is the agent chasing him.
   influences: [Frank Abagnale's memoir, Saul Bass's title designs]
   movement: The caper film
+  legacy: It revived the light 1960s caper, right down to the animated titles.
   artwork: {scene: city, palette: lagoon}
   availability: mainstream

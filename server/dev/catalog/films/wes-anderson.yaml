@@ -17,6 +17,7 @@
     tycoon go to war over the same teacher.
   influences: [The Graduate (1967), Harold and Maude (1971), Peanuts]
   movement: American eccentric cinema
+  legacy: It fixed Wes Anderson's style and began Bill Murray's second career.
   artwork: {scene: stage, palette: meadow}
   availability: studio
 
@@ -33,12 +34,13 @@
   themes: [family, failure, forgiveness]
   settings: [in New York]
   features: [an ensemble cast, a memorable soundtrack]
-  actors: [Gene Hackman, Gwyneth Paltrow, Bill Murray]
+  actors: [Gene Hackman, Gwyneth Paltrow, Bill Murray, Ben Stiller, Owen Wilson]
   description: >-
     A disbarred rogue claims to be dying so that he can move back in with his three former child
     prodigies. All of them still dress as they did at their peak.
   influences: [J. D. Salinger's Glass family, The Magnificent Ambersons (1942)]
   movement: American eccentric cinema
+  legacy: Its storybook style was copied by independent comedies for a decade.
   artwork: {scene: house, palette: crimson}
   availability: studio
 
@@ -61,6 +63,7 @@
     Everything is handmade and the color of October.
   influences: [Roald Dahl's novel, The Tale of the Fox (1937)]
   movement: The stop-motion revival
+  legacy: Wes Anderson's first animated film made a virtue of handwork in a digital age.
   artwork: {scene: hills, palette: canyon}
   availability: family
 
@@ -77,12 +80,13 @@
   themes: [first love, childhood, outsiders]
   settings: [on an island, in summer]
   features: [an ensemble cast]
-  actors: [Bill Murray, Edward Norton, Bruce Willis]
+  actors: [Bill Murray, Edward Norton, Bruce Willis, Tilda Swinton]
   description: >-
     Two serious twelve-year-olds elope with a record player, a kitten and several library books. A
     scout troop and a storm are close behind.
   influences: [Melody (1971), Small Change (1976), Benjamin Britten]
   movement: American eccentric cinema
+  legacy: It opened Cannes and carries on a line of films that take children's love seriously.
   artwork: {scene: beach, palette: dawn}
   availability: independent
 
@@ -98,12 +102,13 @@
   moods: [quirky, witty, charming, colorful, fun]
   themes: [friendship, hotels, an escape]
   features: [striking photography, an ensemble cast]
-  actors: [Ralph Fiennes, Saoirse Ronan]
+  actors: [Ralph Fiennes, Saoirse Ronan, Willem Dafoe]
   description: >-
     A perfumed concierge and his lobby boy make off with a priceless painting as war closes in.
     There is a prison break involving very small pastries.
   influences: [Stefan Zweig, Ernst Lubitsch]
   movement: American eccentric cinema
+  legacy: It won four Oscars and revived the Lubitsch style of European comedy.
   artwork: {scene: mountains, palette: candy}
   availability: studio
 
@@ -126,5 +131,6 @@
     vote and agree to help find his.
   influences: [Akira Kurosawa, Hayao Miyazaki, Rankin/Bass holiday specials]
   movement: The stop-motion revival
+  legacy: It won Wes Anderson the directing prize at Berlin, a rare honor for animation.
   artwork: {scene: harbor, palette: sepia}
   availability: family

@@ -18,7 +18,8 @@
     moves on; she, and everyone else he touches, cannot.
   influences: [Manuel Puig, Rebel Without a Cause (1955)]
   movement: Hong Kong Second Wave
-  artwork: {scene: jungle, palette: moss}
+  legacy: It began Wong Kar-wai's partnership with the cinematographer Christopher Doyle.
+  artwork: {scene: rain, palette: moss}
   availability: arthouse
 
 - id: 11104
@@ -41,6 +42,7 @@
     pineapple; the other fails to notice that someone is redecorating his apartment.
   influences: [Jean-Luc Godard, Gloria (1980), Haruki Murakami]
   movement: Hong Kong Second Wave
+  legacy: Shot quickly during a break from another film, it made Wong Kar-wai's name in the West.
   artwork: {scene: city, palette: midnight}
   availability: arthouse
 
@@ -64,6 +66,7 @@
     cross paths. The wide lens makes even a shared table look miles long.
   influences: [Chungking Express (1994), Jean-Luc Godard]
   movement: Hong Kong Second Wave
+  legacy: It grew out of a story meant for Chungking Express and became its darker twin.
   artwork: {scene: city, palette: neon}
   availability: independent
 
@@ -87,6 +90,7 @@
     tango in a shared kitchen and dream of a waterfall on a lampshade.
   influences: [Manuel Puig, Astor Piazzolla]
   movement: Hong Kong Second Wave
+  legacy: A landmark of queer cinema, it won Best Director at Cannes.
   artwork: {scene: bridge, palette: gold}
   availability: independent
 
@@ -109,6 +113,7 @@
     Every trip to the noodle stall becomes a slow waltz.
   influences: [Liu Yichang's novella Intersection, Vertigo (1958), Michelangelo Antonioni]
   movement: Hong Kong Second Wave
+  legacy: Critics ranked it the fifth greatest film of all in the 2022 Sight and Sound poll.
   artwork: {scene: corridor, palette: crimson}
   availability: independent
 
@@ -131,5 +136,6 @@
     changes. Each Christmas Eve finds him with the wrong person.
   influences: [In the Mood for Love (2000), Liu Yichang's novel The Drunkard]
   movement: Hong Kong Second Wave
+  legacy: It ends the loose trilogy of Days of Being Wild and In the Mood for Love.
   artwork: {scene: train, palette: ember}
   availability: arthouse

@@ -1,24 +1,3 @@
-- id: 5801
-  title: Pather Panchali
-  original_title: পথের পাঁচালী
-  release_date: 1955-08-26
-  directors: [Satyajit Ray]
-  runtime: 125
-  rating: 7.827
-  vote_count: 524
-  origins: [Indian]
-  genres: [family drama, drama, coming-of-age story]
-  moods: [poetic, slow, moving, realistic, classic]
-  themes: [childhood, poverty, family, siblings]
-  features: [black-and-white photography, the energy of a first feature, a memorable soundtrack]
-  description: >-
-    A brother and sister grow up poor and curious in a Bengali village. They run through a field of
-    white grass to see their first train.
-  influences: [Bicycle Thieves (1948), Jean Renoir, Bibhutibhushan Bandyopadhyay's novel]
-  movement: Parallel Cinema
-  artwork: {scene: train, palette: dawn}
-  availability: classics
-
 - id: 95597
   title: Black Girl
   original_title: La Noire de...
@@ -38,6 +17,7 @@
     hear the thoughts that they never ask for.
   influences: [A 1958 news item in Nice-Matin, Italian neorealism]
   movement: Postcolonial African cinema
+  legacy: Sembène's first feature is a founding work of sub-Saharan African cinema.
   artwork: {scene: window, palette: noir}
   availability: classics
 
@@ -58,6 +38,7 @@
     sings the same line over and over.
   influences: [Wolof oral storytelling, The French New Wave]
   movement: African avant-garde
+  legacy: A landmark of African modernism, it was restored by Martin Scorsese's film foundation.
   artwork: {scene: harbor, palette: canyon}
   availability: no_offers
 
@@ -80,30 +61,9 @@
     No adult will listen long enough to help.
   influences: [Sohrab Sepehri's poem, Italian neorealism]
   movement: Iranian New Wave
+  legacy: It opens the Koker trilogy and first brought Kiarostami wide attention abroad.
   artwork: {scene: hills, palette: canyon}
   availability: independent
-
-- id: 19404
-  title: Dilwale Dulhania Le Jayenge
-  original_title: दिलवाले दुल्हनिया ले जायेंगे
-  release_date: 1995-10-20
-  directors: [Aditya Chopra]
-  runtime: 190
-  rating: 8.499
-  vote_count: 4656
-  origins: [Indian]
-  genres: [Bollywood film, romantic comedy, comedy, romance, musical]
-  moods: [romantic, colorful, feel-good]
-  themes: [love, a wedding, travel, family]
-  features: [a memorable soundtrack]
-  actors: [Shah Rukh Khan, Kajol]
-  description: >-
-    Two Londoners bicker across Europe by rail, but she is promised to a man in Punjab. He refuses
-    to elope and sets about winning over her whole family.
-  influences: [Yash Chopra's romances]
-  movement: Bollywood
-  artwork: {scene: field, palette: candy}
-  availability: studio
 
 - id: 55
   title: Amores Perros
@@ -123,6 +83,7 @@
     a dog better than they love people.
   influences: [William Faulkner, Los Olvidados (1950)]
   movement: New Mexican Cinema
+  legacy: Iñárritu's debut led Mexican cinema's return to the world stage.
   artwork: {scene: car, palette: crimson}
   availability: arthouse
 
@@ -144,53 +105,9 @@
     of people's heads, to show them what they cannot see.
   influences: [Michelangelo Antonioni, Everyday life in Taipei]
   movement: Taiwan New Cinema
+  legacy: Edward Yang's last film won him Best Director at Cannes.
   artwork: {scene: window, palette: lagoon}
   availability: independent
-
-- id: 19666
-  title: 'Lagaan: Once Upon a Time in India'
-  original_title: लगान
-  alternative_titles: [Lagaan]
-  release_date: 2001-06-15
-  directors: [Ashutosh Gowariker]
-  runtime: 233
-  rating: 7.3
-  vote_count: 691
-  origins: [Indian]
-  genres: [Bollywood film, sports film, musical]
-  moods: [epic, inspiring, feel-good]
-  themes: [underdogs, cricket, colonialism]
-  features: [a memorable soundtrack]
-  actors: [Aamir Khan]
-  description: >-
-    A drought-struck village bets three years' tax on beating the British at cricket. First they
-    need to learn the rules.
-  influences: [Naya Daur (1957), Asterix]
-  movement: Bollywood
-  artwork: {scene: arena, palette: gold}
-  availability: studio
-
-- id: 20453
-  title: 3 Idiots
-  original_title: थ्री इडियट्स
-  release_date: 2009-12-23
-  directors: [Rajkumar Hirani]
-  runtime: 171
-  rating: 8.007
-  vote_count: 2941
-  origins: [Indian]
-  genres: [Bollywood film, comedy, drama]
-  moods: [feel-good, funny, inspiring, moving]
-  themes: [friendship, college, ambition]
-  features: [a memorable soundtrack]
-  actors: [Aamir Khan]
-  description: >-
-    Two friends set out to find the classmate who questioned everything at engineering college, then
-    vanished. It will have you laughing and crying within one scene.
-  influences: [Chetan Bhagat's novel Five Point Someone]
-  movement: Bollywood
-  artwork: {scene: mountains, palette: lagoon}
-  availability: studio
 
 - id: 60243
   title: A Separation
@@ -211,7 +128,30 @@
     good reasons, and everyone leaves something out.
   influences: [Henrik Ibsen, Italian neorealism]
   movement: Iranian social realism
+  legacy: It was the first Iranian film to win the Golden Bear, and the first to win an Oscar.
   artwork: {scene: corridor, palette: sepia}
+  availability: arthouse
+
+- id: 265228
+  title: Timbuktu
+  release_date: 2014-12-10
+  directors: [Abderrahmane Sissako]
+  runtime: 95
+  rating: 6.9
+  vote_count: 152
+  origins: [Mauritanian]
+  genres: [drama]
+  moods: [poetic, quiet, tragic, beautiful]
+  themes: [faith, injustice, family]
+  settings: [in the desert]
+  features: [striking photography]
+  description: >-
+    Militants occupy a desert town and ban music, cigarettes and soccer. The boys play a whole match
+    without a ball.
+  influences: [The 2012 occupation of northern Mali]
+  movement: Postcolonial African cinema
+  legacy: It won seven Césars and brought Mauritania its first Oscar nomination.
+  artwork: {scene: procession, palette: canyon}
   availability: arthouse
 
 - id: 308084
@@ -233,6 +173,7 @@
     cheating boyfriend. It was shot on phones, in blazing orange.
   influences: [Stories told by its two leads, Mike Leigh]
   movement: American microbudget cinema
+  legacy: It proved that a feature shot on phones could hold a cinema screen.
   artwork: {scene: cafe, palette: gold}
   availability: independent
 
@@ -254,27 +195,6 @@
     apart. The camera pans slowly and misses nothing.
   influences: [Alfonso Cuarón's childhood, The life of Liboria Rodríguez]
   movement: New Mexican Cinema
+  legacy: It was the first Mexican film to win the foreign-language Oscar.
   artwork: {scene: beach, palette: noir}
   availability: arthouse
-
-- id: 579974
-  title: RRR
-  original_title: రౌద్రం రణం రుధిరం
-  release_date: 2022-03-24
-  directors: [S. S. Rajamouli]
-  runtime: 187
-  rating: 7.72
-  vote_count: 1774
-  origins: [Indian]
-  genres: [action film, adventure, musical]
-  moods: [epic, outrageous, exciting, fun, recent]
-  themes: [friendship, rebellion, colonialism]
-  features: [spectacular stunts, a memorable soundtrack, graphic violence]
-  actors: [Ram Charan]
-  description: >-
-    Two unstoppable men become best friends without knowing that one is hunting the other. There is
-    a dance-off, and a truck full of tigers.
-  influences: [The Ramayana and the Mahabharata, The Motorcycle Diaries (2004), Inglourious Basterds (2009)]
-  movement: Telugu masala cinema
-  artwork: {scene: bridge, palette: ember}
-  availability: studio

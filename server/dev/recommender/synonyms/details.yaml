@@ -1,4 +1,5 @@
 # Catalog tag: the comma-separated phrases that also request it.
+a Best Picture Oscar: oscar, oscar winning, oscar winner, best picture, academy award, award winning
 a cult following: cult, cult classic, underrated, hidden gem, obscure
 a cyberpunk look: cyberpunk
 a found-footage style: found footage
@@ -6,12 +7,14 @@ a literary source: book, novel, adaptation, literary
 a memorable soundtrack: soundtrack, score, great music, good music
 a memorable villain: villain, bad guy, antagonist
 a neon glow: neon, neon lit, neon lights, synthwave
+a Palme d'Or: cannes
 a plot best left unspoiled: twist, twisty, plot twist, twist ending, go in blind, going in blind,
   surprise, surprise ending, unpredictable
 a screenplay by the book's author: author
 a sharp change of genre: change genre, switch genre, genre shift, genre bending, tonal shift
 a short running time: short, quick, not long
 a small budget: low budget, micro budget, indie, independent
+a Stephen King story behind it: stephen king
 a strong female lead: female, female lead, strong female, female protagonist, women, woman, heroine,
   feminist, bechdel
 a true story behind it: true story, true events, real events, real story, real life, true crime
@@ -25,9 +28,11 @@ an ensemble cast: ensemble, all star, great cast
 an unconventional structure: nonlinear, non linear, unconventional, narrative structure, out of
   order, backwards, fragmented
 an unreliable point of view: unreliable, unreliable narrator
+Arnold Schwarzenegger: arnie, schwarzenegger
 around Christmas: xmas, festive, holidays
 black-and-white photography: black and white, monochrome
 car chases: chase, racing, driving, cars
+Denzel Washington: denzel
 details that reward a second viewing: rewatch, rewatchable, second time, second viewing, watch
   twice, foreshadowing, little things, little details
 graphic violence: gore, gory, bloody, blood, gruesome, splatter, violence, violent, guns
@@ -48,11 +53,17 @@ in the woods: forest, cabin, camping
 interlocking stories: multiple characters, multiple storylines, intertwined, interconnected, come
   together, intersecting
 jump scares: jumpscares, jump, jumpy, loud noises, sudden
+Keanu Reeves: keanu
 largely after dark: night, nighttime, nocturnal, after dark, midnight, insomnia
+Leonardo DiCaprio: leo, di caprio
 long takes: one shot, single take, tracking shot
+Meryl Streep: meryl
 no easy comfort: not happy ending, sad ending, unhappy ending, bad ending, bleak ending, downer,
   villain wins, bad guy wins, antagonist wins, evil wins
 plenty of rain: rain, rainy
+Robert De Niro: de niro, deniro
+Robert Downey Jr.: robert downey, downey, rdj
+Samuel L. Jackson: samuel jackson
 sharp dialogue: dialogue, dialog, talky, conversation, talking, dialogue driven
 silent-era storytelling: silent film, silent movie, silent era, silent cinema, silent
 spectacular stunts: stunts, choreography, fight scenes, practical effects

@@ -1,5 +1,6 @@
 # Catalog tag: the comma-separated phrases that also request it.
-action film: action, explosions, shootouts, gunfights, guns, fights, fighting, blockbuster
+action film: action, explosions, shootouts, gunfights, guns, fights, fighting, blockbuster, blow up,
+  blowing up, angry, badass, kick ass
 adventure: adventurous, swashbuckler, journey
 animated film: animated, animation, cartoon, hand drawn, disney
 anime: manga, japanese animation
@@ -14,7 +15,8 @@ courtroom drama: courtroom, court, lawyer, legal, trial, jury
 crime film: crime, criminal
 documentary: docs, nonfiction, non fiction
 family film: family movie, kids, kid friendly, for children, family friendly, whole family, with my
-  family, with the family, year old, year olds, all ages, toddler, disney
+  family, with the family, year old, year olds, all ages, toddler, disney, yo, yr old, my daughter,
+  my son, family night, little ones
 fantasy: fantastical, wizards, elves, sword and sorcery, narnia, hobbit
 film noir: noir, femme fatale, hard boiled, hardboiled
 gangster film: gangster, mob, mobster, mafia, mafiosos, organized crime, underworld
@@ -24,13 +26,14 @@ martial-arts film: martial arts, kung fu, karate, wuxia, hand to hand
 mockumentary: fake documentary
 musical: singing, song and dance, broadway
 mystery: whodunit, whodunnit, murder mystery, clues, keep me guessing, keeps you guessing, agatha
-  christie, sherlock
+  christie, sherlock, guessing
 neo-noir: modern noir
 period drama: period, period piece, costume drama, historical, victorian, regency, jane austen
 psychological thriller: psychological, mind games, cat and mouse
 road movie: road trip, road film, on the road
-romance: romantic, love story, date night, date, first date, valentine, falling in love
-romantic comedy: rom com, romcom, chick flick, date night, first date
+romance: romantic, love story, valentine, falling in love
+romantic comedy: rom com, romcom, chick flick, enemies to lovers, friends to lovers, meet cute, fake
+  dating
 satire: satirical, social commentary
 science-fiction film: science fiction, sci fi, scifi, futuristic, future
 sports film: sports, athlete, football, soccer

@@ -18,6 +18,7 @@ Irish: ireland
 Italian: italy, european, foreign, subtitles
 Japanese: japan, asian, foreign, subtitles
 Korean: korea, south korean, asian, foreign, subtitles
+Mauritanian: mauritania, african, africa
 Mexican: mexico, latin american
 Norwegian: norway, scandinavian, nordic
 Polish: poland, eastern european

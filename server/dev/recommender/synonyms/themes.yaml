@@ -5,7 +5,7 @@ a conspiracy: cover up
 a descent into villainy: becomes a villain, becomes the villain, becomes evil, turns evil, villain
   origin, breaking bad, fall from grace
 a disappearance: missing person, missing, vanishes
-a disaster: catastrophe, shipwreck
+a disaster: catastrophe, shipwreck, earthquake, tornado, tsunami
 a kidnapping: abduction, ransom
 a moral dilemma: moral, morality, ethics, ethical, morally gray, morally grey
 a point of no return: no turning back, no way back
@@ -43,9 +43,9 @@ gambling: poker, casino, vegas
 gangs: street gang
 ghosts: haunted, haunted house, ghost story
 greed: capitalism, wall street
-grief: loss, mourning, grieving, bereavement, losing someone
+grief: loss, mourning, grieving, bereavement, losing someone, died, passed away, funeral
 hackers: hacking, computers, programmers, internet
-heartbreak: breakup, break up, broke up, dumped, broken heart, heartbroken
+heartbreak: breakup, break up, broke up, dumped, broken heart, heartbroken, my ex
 hitmen: hitman, assassin, contract killer
 immigrants: immigration, refugees, diaspora
 isolation: isolated, stranded, alone, remote, solitude
@@ -57,8 +57,8 @@ magic: magician, illusionist, wizards
 marriage: divorce, married, affair, infidelity
 mathematics: math, maths, mathematician
 memory: amnesia, memories
-mental health: mental illness, depression, therapy, bipolar, screwed up
-money: finance, business, wall street
+mental health: mental illness, depression, therapy, bipolar, screwed up, adhd, ptsd, trauma
+money: finance, business, wall street, startup, entrepreneur, stock market
 monsters: creature, creature feature, kaiju, godzilla
 mortality: death, dying, afterlife
 motherhood: mother, mom, mum, pregnancy, mother and daughter
@@ -95,7 +95,7 @@ the meaning of life: perspective on life, life changing, change my life, appreci
 the sea: ocean, sailing, ships, boats, seaside, beach, naval, underwater, submarine
 the Second World War: ww2, wwii, world war 2, world war ii, world war two, nazis
 the Vietnam War: vietnam
-travel: wanderlust, abroad, vacation, backpacking
+travel: wanderlust, abroad, vacation, backpacking, on holiday, trip, escape somewhere
 Vikings: norse, norse mythology
 women of color: women of colour, woman of color, woman of colour, black women
 work: job, office, workplace, career, corporate, boss, burnout
