@@ -11,7 +11,8 @@ from dev.recommender.vocabulary import Vocabulary
 MAX_PHRASE_WORD_COUNT = 14
 # These phrases describe the viewer, but contain words that are tags ("love", "night").
 FILLER_PATTERN = re.compile(
-    r"\b((last|all|movie|friday|saturday|sunday|tomorrow) night|i hope|(after|at|from) work)\b",
+    r"\b((last|all|movie|friday|saturday|sunday|tomorrow) night|i hope|(after|at|from) work"
+    r"|(brutal|crazy|intense|stressful) (day|week|shift))\b",
     re.IGNORECASE,
 )
 PREFERENCE_PATTERN = re.compile(

@@ -38,6 +38,9 @@ class Vocabulary:
             if len(phrase) > 1 or not phrase[0].endswith(DERIVATIONAL_SUFFIXES)
         }
         self.directors_by_name = index_directors(films)
+        self.actors_by_name = {
+            " ".join(split_words(actor)): actor for film in films for actor in film.actors
+        }
         self.films_by_title = index_titles(films)
         phrases = [*self.tags_by_phrase, *(split_words(film.description) for film in films)]
         self.common_stems = {stem for phrase in phrases for stem in stem_words(phrase)}
@@ -59,7 +62,10 @@ class Vocabulary:
             return tags
         if STOP_WORDS.issuperset(phrase):
             return ()
-        return self.tags_by_stems.get(stem_words(phrase), ())
+        if tags := self.tags_by_stems.get(stem_words(phrase)):
+            return tags
+        actor_name = find_nearest_key(" ".join(phrase), list(self.actors_by_name))
+        return (self.actors_by_name[actor_name],) if actor_name else ()
 
     def find_director(self, phrase: Words) -> str | None:
         """Return the director that `phrase` names, tolerating a misspelled long surname."""

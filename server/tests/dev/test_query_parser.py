@@ -27,6 +27,8 @@ def parse_prompt(films):
         ("una película de acción", ["action film"]),
         ("a pyschological thriler", ["psychological thriller"]),
         ("anything with dicaprio", ["Leonardo DiCaprio"]),
+        ("brad pit", ["Brad Pitt"]),
+        ("a western after a brutal week", ["western"]),
         ("a stone cage", []),
     ],
 )

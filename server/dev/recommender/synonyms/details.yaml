@@ -9,7 +9,8 @@ a memorable villain: villain, bad guy, antagonist
 a neon glow: neon, neon lit, neon lights, synthwave
 a Palme d'Or: cannes
 a plot best left unspoiled: twist, twisty, plot twist, twist ending, go in blind, going in blind,
-  surprise, surprise ending, unpredictable
+  surprise, surprise ending, unpredictable, rethink everything, shocking ending, great ending, crazy
+  ending, big reveal, see it coming, see coming
 a screenplay by the book's author: author
 a sharp change of genre: change genre, switch genre, genre shift, genre bending, tonal shift
 a short running time: short, quick, not long

@@ -2,6 +2,7 @@
 action film: acción, azione, ação, actionfilm, боевик
 adventure: aventura, aventure, abenteuer, avventura, приключения
 animated film: animación, animada, dessin animé, zeichentrick, animazione, animação, мультфильм
+charming, fun: ligera, ligero, léger, légère, leicht, leichtes, leggero, leve
 comedy, funny: comedia, comédie, komödie, commedia, divertida, divertido, graciosa, gracioso, reír,
   drôle, rire, lustig, lustiger, lustiges, lachen, divertente, ridere, engraçado, комедия, смешной
 crime film: crimen, policier, krimi, poliziesco, детектив
