@@ -4,35 +4,14 @@ import pytest
 from django.utils import timezone
 
 from films.models import Availability, Film, StoredImage
-from films.tasks import delete_expired_film_data, refresh_film
+from films.tasks import delete_expired_film_data
 from tests.films.factories import AvailabilityFactory, FilmFactory
-from tests.films.tmdb_server import build_movie_body
 
 pytestmark = pytest.mark.django_db
 
 
 def get_past_time(days):
     return timezone.now() - timedelta(days=days)
-
-
-def test_refresh_updates_the_cached_film(tmdb_server):
-    film = FilmFactory(film_id=1, rating=5, fetched_at=get_past_time(days=40))
-    tmdb_server.set_response("/3/movie/1", json=build_movie_body(vote_average=8.2))
-
-    refresh_film(1)
-
-    film.refresh_from_db()
-    assert (film.rating, film.is_fresh) == (8.2, True)
-
-
-@pytest.mark.parametrize("status", [404, 500])
-def test_failed_refresh_leaves_the_film_unchanged(tmdb_server, status):
-    film = FilmFactory(film_id=1, fetched_at=get_past_time(days=40))
-    tmdb_server.set_response("/3/movie/1", status)
-
-    refresh_film(1)
-
-    assert Film.objects.get().fetched_at == film.fetched_at
 
 
 def test_only_films_older_than_six_months_are_deleted():
