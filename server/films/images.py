@@ -1,5 +1,7 @@
 """Posters and backdrops, copied to the default storage on their first request."""
 
+import logging
+
 from asgiref.sync import async_to_sync
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
@@ -9,6 +11,8 @@ from django.db.models import Q
 from films.models import Film, StoredImage
 from films.tmdb import download_image
 
+logger = logging.getLogger(__name__)
+
 # TMDB's size "original" is omitted because its files can be tens of megabytes.
 IMAGE_SIZES = ("w92", "w154", "w185", "w300", "w342", "w500", "w780", "w1280")
 
@@ -16,7 +20,8 @@ IMAGE_SIZES = ("w92", "w154", "w185", "w300", "w342", "w500", "w780", "w1280")
 def fetch_image(size: str, file_name: str) -> bytes | None:
     """Return the image's content, or None if it is neither stored nor an image of a cached film.
 
-    A failed download raises `FilmDatabaseError`.
+    A failed download raises `FilmDatabaseError`. The storage is only a cache, so its errors, which
+    have no common base class across backends, are logged and the downloaded content is returned.
     """
     if size not in IMAGE_SIZES:
         return None
@@ -48,7 +53,9 @@ def _read_stored_image(storage_name: str) -> bytes | None:
             return bytes(file.read())
     except FileNotFoundError:
         image.delete()
-        return None
+    except Exception:
+        logger.exception("Reading %s from the storage failed.", storage_name)
+    return None
 
 
 def _store_image(storage_name: str, content: bytes) -> None:
@@ -56,10 +63,16 @@ def _store_image(storage_name: str, content: bytes) -> None:
     if not is_created:
         return
     _release_connection()
-    # `save` would choose another name if a file without a row already had this one.
-    default_storage.delete(storage_name)
-    default_storage.save(storage_name, ContentFile(content))
-    StoredImage.objects.filter(pk=image.pk).update(is_complete=True)
+    try:
+        # `save` would choose another name if a file without a row already had this one.
+        default_storage.delete(storage_name)
+        default_storage.save(storage_name, ContentFile(content))
+    except Exception:
+        logger.exception("Writing %s to the storage failed.", storage_name)
+        # Without the row, the next request repeats the write.
+        image.delete()
+    else:
+        StoredImage.objects.filter(pk=image.pk).update(is_complete=True)
 
 
 def _release_connection() -> None:

@@ -1,9 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from threading import Barrier
+from unittest.mock import patch
 
 import httpx
 import pytest
+from botocore.exceptions import ClientError
+from django.core.files.storage import FileSystemStorage
 from django.db import connection, connections
 
 from films.images import fetch_image
@@ -16,6 +19,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 POSTER_URL = "/images/w342/poster.jpg"
 CONTENT = b"image content"
 IMAGE_RESPONSE = {"content": CONTENT, "headers": {"Content-Type": "image/jpeg"}}
+STORAGE_ERROR = ClientError({"Error": {"Code": "ServiceUnavailable"}}, "HeadObject")
 
 
 @pytest.fixture(autouse=True)
@@ -87,6 +91,27 @@ def test_file_missing_from_storage_is_stored_again(client, poster_file):
     poster_file.unlink()
 
     assert client.get(POSTER_URL).content == poster_file.read_bytes() == CONTENT
+
+
+def test_image_is_downloaded_when_the_storage_cannot_be_read(client):
+    client.get(POSTER_URL)
+
+    with patch.object(FileSystemStorage, "open", side_effect=STORAGE_ERROR):
+        assert client.get(POSTER_URL).content == CONTENT
+
+
+def test_image_is_served_when_the_storage_cannot_be_written(client):
+    with patch.object(FileSystemStorage, "save", side_effect=STORAGE_ERROR):
+        assert client.get(POSTER_URL).content == CONTENT
+
+
+def test_failed_write_is_repeated_by_the_next_request(client, poster_file):
+    with patch.object(FileSystemStorage, "save", side_effect=STORAGE_ERROR):
+        client.get(POSTER_URL)
+
+    client.get(POSTER_URL)
+
+    assert poster_file.read_bytes() == CONTENT
 
 
 def test_file_without_a_row_is_replaced(client, poster_file):
