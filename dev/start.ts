@@ -14,12 +14,12 @@ const STACK_READY_PREFIX = 'API ready';
 const children: ChildProcess[] = [];
 let isStopping = false;
 
-function stopChildren() {
+function stopChildren(): void {
   isStopping = true;
   children.forEach(child => child.kill());
 }
 
-function superviseChild(child: ChildProcess) {
+function superviseChild(child: ChildProcess): void {
   children.push(child);
   child.on('exit', exitCode => {
     if (!isStopping) {
@@ -29,7 +29,7 @@ function superviseChild(child: ChildProcess) {
   });
 }
 
-function startStack(onReady: () => void) {
+function startStack(onReady: () => void): void {
   const stack = spawn(PYTHON_PATH, ['-m', 'dev.stack'], {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -43,7 +43,7 @@ function startStack(onReady: () => void) {
   });
 }
 
-function startMetro() {
+function startMetro(): void {
   // Expo prints the QR code only to a terminal, so its output is inherited instead of piped.
   const metro = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev'], {
     cwd: ROOT_DIRECTORY,
