@@ -15,7 +15,8 @@ MIN_FUZZY_WORD_LENGTH = 5
 MIN_INFLECTED_SURNAME_LENGTH = 7
 
 GENERATION_SUFFIXES = frozenset({"jr", "sr", "ii", "iii"})
-NAME_SEPARATOR = re.compile(r"[&/;]|,(?!\s*[js]r\b)|\sand\s", re.IGNORECASE)
+# After a comma, "Jr" and "jr." are suffixes, but "JR" is a co-director.
+NAME_SEPARATOR = re.compile(r"[&/;]|\sand\s|,(?!\s*(?:[js]r\.|(?-i:[JS]r\b)))", re.IGNORECASE)
 FAMILY_NOTATION = re.compile(r"^the (\w+)s$|^the\b|\b(?:brothers|sisters|bros)\b", re.IGNORECASE)
 JOINED_INITIALS = re.compile(r"^([A-Z])([B-DF-HJ-NP-TV-Z])\b")
 HYPHEN = re.compile("[-\u2010\u2011]")
@@ -68,7 +69,7 @@ def is_name_in_text(name: str, text: str) -> bool:
 
 
 def _is_same_person(first: str, second: str) -> bool:
-    if ("jr" in split_words(first)) != ("jr" in split_words(second)):
+    if _is_junior(first) != _is_junior(second):
         return False
     shorter, longer = sorted([_list_words(first), _list_words(second)], key=len)
     if not shorter:
@@ -80,6 +81,11 @@ def _is_same_person(first: str, second: str) -> bool:
         or _is_partial_name(shorter, longer)
         or _is_abbreviation(shorter, longer)
     )
+
+
+def _is_junior(name: str) -> bool:
+    """Skip the first word, where "JR" is a pair of initials."""
+    return "jr" in split_words(name)[1:]
 
 
 def _list_parts(name: str) -> list[str]:
@@ -114,10 +120,13 @@ def _is_partial_name(shorter: list[str], longer: list[str]) -> bool:
     return any(_is_subsequence(words, longer) for words in _list_name_orders(shorter))
 
 
-def _is_abbreviation(first: list[str], second: list[str]) -> bool:
+def _is_abbreviation(shorter: list[str], longer: list[str]) -> bool:
     """Return whether the surnames agree and the given names are initials or short forms."""
-    return _is_same_word(first[-1], second[-1]) and all(
-        map(_is_short_form, first[:-1], second[:-1])
+    # "J. Lee Thompson" is known by the middle name, which "James Thompson" omits.
+    if len(shorter) < len(longer) and len(longer[0]) == 1 and len(longer[1]) > 1:
+        return False
+    return _is_same_word(shorter[-1], longer[-1]) and all(
+        map(_is_short_form, shorter[:-1], longer[:-1])
     )
 
 

@@ -15,6 +15,8 @@ from films.names import is_name_in_text, is_same_director, split_directors
         ("The Coen Brothers", ["Coen"]),
         ("The Wachowskis", ["Wachowski"]),
         ("Robert Downey, Sr.", ["Robert Downey, Sr."]),
+        ("robert downey, jr.", ["robert downey, jr."]),
+        ("Agnès Varda, JR", ["Agnès Varda", "JR"]),
         (" , ", []),
     ],
 )
@@ -41,6 +43,10 @@ def test_credit_is_split_into_one_name_per_person(credit, expected_names):
         ("Joel and Ethan Coen", "Joel Coen"),
         ("Dardenne brothers", "Luc Dardenne, Jean-Pierre Dardenne"),
         ("Robert Downey", "Robert Downey Sr."),
+        ("Friedrich Murnau", "F. W. Murnau"),
+        ("Agnès Varda, JR", "Agnès Varda"),
+        ("Agnès Varda, JR", "JR"),
+        ("JR Bookwalter", "J. R. Bookwalter"),
     ],
 )
 def test_spellings_of_one_director_match(first, second):
@@ -63,6 +69,7 @@ def test_spellings_of_one_director_match(first, second):
         ("Park Chan-wook", "Park Chan-ok"),
         ("Kim Sun", "Kim Hong-sun"),
         ("Sam Taylor", "Sam Taylor-Johnson"),
+        ("James Thompson", "J. Lee Thompson"),
         ("Joachim Trier", "Lars von Trier"),
         ("Aleksey German", "Aleksey German Jr."),
         ("Joel and Ethan Coen", "Joel Schumacher"),
