@@ -9,6 +9,7 @@ from django.utils import timezone
 from films.database import FilmDatabase, FilmSummary, Person
 from films.matching import is_person_in_credit
 from films.names import split_directors
+from films.text import split_words
 
 MAX_CO_DIRECTOR_COUNT = 2
 MAX_NAMESAKE_COUNT = 3
@@ -39,8 +40,7 @@ async def fetch_credits(database: FilmDatabase, people: Iterable[Person]) -> lis
 
 async def _find_people(database: FilmDatabase, name: str) -> list[Person]:
     if people := await database.search_people(name):
-        # If no result has this name, the search matched an alias, which results do not show.
-        return _select_namesakes(people, name) or people[:1]
+        return _select_namesakes(people, name) or _select_alias_match(people[0], name)
     words = name.split()
     if len(words) == 1:
         return []
@@ -68,6 +68,14 @@ async def _fetch_credits_per_person(
 
 def _select_namesakes(people: list[Person], name: str) -> list[Person]:
     return [person for person in people if is_person_in_credit(person, name)][:MAX_NAMESAKE_COUNT]
+
+
+def _select_alias_match(person: Person, query: str) -> list[Person]:
+    """Return `person` if the search can only have matched an alias, which results do not show.
+
+    A name with every word of `query` is another person's ("Kim Hong-sun" for "Kim Sun").
+    """
+    return [] if set(split_words(query)) <= set(split_words(person.name)) else [person]
 
 
 def _merge_films(film_lists: Iterable[list[FilmSummary]]) -> list[FilmSummary]:

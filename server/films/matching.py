@@ -1,5 +1,6 @@
 """The rules that decide which film, if any, a mention refers to."""
 
+import math
 from collections.abc import Collection, Iterable
 
 from films.database import FilmDetails, FilmSummary, Person
@@ -11,6 +12,9 @@ MAX_YEAR_DIFFERENCE = 1
 # TMDB's primary release date can be years after the premiere, which only the details show.
 MAX_RELEASE_DELAY_YEARS = 25
 MAX_CANDIDATE_COUNT = 4
+# The record of a better-known film is expected to list all of its titles, so an unlisted variant
+# is an invention ("Heat: Dead Reckoning") or another film ("28 Days" for "28 Days Later").
+MAX_VOTE_COUNTS = {TitleMatch.LOOSE: 1000, TitleMatch.REWORDED: 100}
 
 
 def select_candidates(mention: FilmMention, films: Iterable[FilmSummary]) -> list[FilmSummary]:
@@ -72,7 +76,9 @@ def _has_title_and_year(mention: FilmMention, film: FilmDetails) -> bool:
     title_match = _match_title(mention, film)
     if title_match == TitleMatch.NONE or film.year is None:
         return False
-    max_difference = 0 if title_match == TitleMatch.LOOSE else MAX_YEAR_DIFFERENCE
+    if film.vote_count > MAX_VOTE_COUNTS.get(title_match, math.inf):
+        return False
+    max_difference = MAX_YEAR_DIFFERENCE if title_match >= TitleMatch.CLOSE else 0
     return _get_year_difference(mention, film) <= max_difference
 
 

@@ -13,21 +13,25 @@ from films.text import normalize_romanization, split_words, transliterate_text
 MIN_SPELLING_SIMILARITY = 80
 MIN_TRANSLITERATION_SIMILARITY = 65
 MIN_CONSONANT_COUNT = 4
+# Fewer words of a longer title are often another title ("Planet of the Apes").
+MIN_DISTINCTIVE_WORD_COUNT = 3
 
-FUNCTION_WORD = re.compile("the|an?|and|of|in|on|at|to|for|l[aeo]s?|el|il|une?|der|die|das")
+IGNORED_WORD = re.compile("the|an?|and|of|in|on|at|to|for|l[aeo]s?|el|il|une?|der|die|das|3d")
 SEQUEL_NUMBER = re.compile("[2-9]|1[0-9]")
-SEQUEL_WORD = re.compile(
-    "again|begin(s|ning)|chapter|continues|final|legacy|next|reborn|reloaded|resurrection"
-    "|returns?|revenge|rises?|sequel|son"
+SEQUEL_MARKER = re.compile(
+    "[2-9]|[0-9]{2,}|again|begin(s|ning)|chapter|continues|final|legacy|next|reborn|reloaded"
+    "|resurrection|returns?|revenge|rises?|sequel|son|too"
 )
+FIRST_PART_LABEL = re.compile("(chapter|part|vol) 1")
+YEAR_SUFFIX = re.compile(r" \([0-9]{4}\)$")
 # Separates a subtitle, a second title, or a leading credit such as "Bram Stoker's".
-SEGMENT_SEPARATOR = re.compile(r"[:;()]| -+ | (?:or|ou|oder),? |^(?:\S+ )?\w+(?:'s|s') ")
+SEGMENT_SEPARATOR = re.compile(r"[:;()]| [-/]+ | (?:or|ou|oder)[,:]? |^(?:\S+ )?\w+(?:'s|s') ")
 
-NUMBER_WORDS = ("one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten")
-ROMAN_NUMERALS = ("i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix", "x")
+NUMBER_WORDS = "one two three four five six seven eight nine ten eleven twelve thirteen"
+ROMAN_NUMERALS = "i ii iii iv v vi vii viii ix x"
 CANONICAL_WORDS = {
-    **{word: str(number) for number, word in enumerate(NUMBER_WORDS, start=1)},
-    **{word: str(number) for number, word in enumerate(ROMAN_NUMERALS, start=1)},
+    **{word: str(number) for number, word in enumerate(NUMBER_WORDS.split(), start=1)},
+    **{word: str(number) for number, word in enumerate(ROMAN_NUMERALS.split(), start=1)},
     "doctor": "dr",
     "mister": "mr",
     "saint": "st",
@@ -41,57 +45,78 @@ CANONICAL_WORDS = {
 class TitleMatch(IntEnum):
     """How closely two titles agree.
 
-    LOOSE: a subtitle is added, or a minority of the words is replaced.
-    CLOSE: words are omitted, reordered or respelled.
+    REWORDED: one word of three or more is replaced, as in another translation.
+    LOOSE: a subtitle is added, or only two words of a longer title remain.
+    FIRST_PART: a label such as "Part 1" is added or omitted.
+    CLOSE: the title is respelled or shortened, or follows a credit or the name of a series.
     EXACT: only case, accents, punctuation, function words and numerals differ.
     """
 
     NONE = 0
-    LOOSE = 1
-    CLOSE = 2
-    EXACT = 3
+    REWORDED = 1
+    LOOSE = 2
+    FIRST_PART = 3
+    CLOSE = 4
+    EXACT = 5
 
 
 def compare_titles(mentioned_title: str, film_titles: Iterable[str]) -> TitleMatch:
     """Return the best match of `mentioned_title` with any of `film_titles`."""
-    return max(_compare_title(mentioned_title, film_title) for film_title in set(film_titles))
+    titles = {YEAR_SUFFIX.sub("", title) for title in film_titles}
+    return max(_compare_title(YEAR_SUFFIX.sub("", mentioned_title), title) for title in titles)
 
 
 def _compare_title(mentioned_title: str, film_title: str) -> TitleMatch:
     if _build_title_keys(mentioned_title) & _build_title_keys(film_title):
         return TitleMatch.EXACT
-
-    mentioned_words, film_words = _normalize_title(mentioned_title), _normalize_title(film_title)
-    if film_words in map(_normalize_title, mentioned_title.split("/")):
+    if _normalize_title(film_title) in map(_normalize_title, mentioned_title.split("/")):
         return TitleMatch.CLOSE
 
-    added_words = _subtract_words(mentioned_words, film_words)
-    omitted_words = _subtract_words(film_words, mentioned_words)
-    adds_sequel_marker = any(
-        SEQUEL_NUMBER.fullmatch(word) or SEQUEL_WORD.fullmatch(word) for word in added_words
-    )
-    omits_final_number = film_words[-1] in omitted_words and SEQUEL_NUMBER.fullmatch(film_words[-1])
-    if adds_sequel_marker or omits_final_number:
-        return TitleMatch.NONE
+    added_words = _subtract_words(mentioned_title, film_title)
+    omitted_words = _subtract_words(film_title, mentioned_title)
+    if FIRST_PART_LABEL.fullmatch(" ".join(added_words + omitted_words)):
+        return TitleMatch.FIRST_PART
 
+    final_word = _normalize_title(film_title)[-1]
+    omits_sequel_number = final_word in omitted_words and SEQUEL_NUMBER.fullmatch(final_word)
+    if omits_sequel_number or any(map(SEQUEL_MARKER.fullmatch, added_words)):
+        return TitleMatch.NONE
+    if added_words:
+        return _compare_altered_title(mentioned_title, film_title)
+    return _compare_shortened_title(mentioned_title, film_title)
+
+
+def _compare_shortened_title(mentioned_title: str, film_title: str) -> TitleMatch:
+    """Compare a `mentioned_title` whose words all occur in `film_title`."""
+    word_count = len(_normalize_title(mentioned_title))
+    has_whole_segment = any(
+        not _subtract_words(segment, mentioned_title) for segment in _split_segments(film_title)
+    )
+    if has_whole_segment or word_count >= MIN_DISTINCTIVE_WORD_COUNT:
+        return TitleMatch.CLOSE
+    return TitleMatch.LOOSE if word_count > 1 else TitleMatch.NONE
+
+
+def _compare_altered_title(mentioned_title: str, film_title: str) -> TitleMatch:
+    """Compare a `mentioned_title` that has words which `film_title` lacks."""
+    film_words = _normalize_title(film_title)
+    *leading_segments, final_segment = map(_normalize_title, _split_segments(mentioned_title))
     if (
-        not added_words
-        or _is_respelling(added_words, omitted_words)
-        or _has_same_consonants(mentioned_words, film_words)
+        film_words == final_segment
+        or _is_respelling(mentioned_title, film_title)
+        or _has_same_consonants(mentioned_title, film_title)
         or _is_transliteration(mentioned_title, film_title)
     ):
         return TitleMatch.CLOSE
-
-    adds_subtitle = film_words in _list_segments(mentioned_title)
-    if adds_subtitle or _is_rewording(film_title, added_words, omitted_words):
+    if film_words in leading_segments:
         return TitleMatch.LOOSE
-    return TitleMatch.NONE
+    return TitleMatch.REWORDED if _is_rewording(mentioned_title, film_title) else TitleMatch.NONE
 
 
 def _normalize_title(title: str) -> list[str]:
     """Return the significant words of `title`. The result is never empty."""
     words = [CANONICAL_WORDS.get(word, word) for word in split_words(title)]
-    return [word for word in words if not FUNCTION_WORD.fullmatch(word)] or words or [title]
+    return [word for word in words if not IGNORED_WORD.fullmatch(word)] or words or [title]
 
 
 def _build_title_keys(title: str) -> set[str]:
@@ -102,17 +127,30 @@ def _build_title_keys(title: str) -> set[str]:
     return {"".join(split_words(title)) or title, "".join(_normalize_title(title))}
 
 
-def _list_segments(title: str) -> list[list[str]]:
-    return [_normalize_title(part) for part in SEGMENT_SEPARATOR.split(transliterate_text(title))]
+def _split_segments(title: str) -> list[str]:
+    return SEGMENT_SEPARATOR.split(transliterate_text(title))
 
 
-def _subtract_words(words: list[str], removed_words: list[str]) -> list[str]:
-    return list((Counter(words) - Counter(removed_words)).elements())
+def _subtract_words(title: str, other_title: str) -> list[str]:
+    """Return the significant words of `title` that `other_title` lacks."""
+    word_counts = Counter(_normalize_title(title)) - Counter(_normalize_title(other_title))
+    return list(word_counts.elements())
 
 
-def _is_respelling(added_words: list[str], omitted_words: list[str]) -> bool:
+def _is_respelling(first: str, second: str) -> bool:
     """Compare only the words that differ, so that a long shared part cannot raise the score."""
-    return _measure_similarity(added_words, omitted_words) >= MIN_SPELLING_SIMILARITY
+    similarity = _measure_similarity(_subtract_words(first, second), _subtract_words(second, first))
+    return similarity >= MIN_SPELLING_SIMILARITY
+
+
+def _is_rewording(mentioned_title: str, film_title: str) -> bool:
+    omitted_words = _subtract_words(film_title, mentioned_title)
+    return (
+        len(omitted_words) == len(_subtract_words(mentioned_title, film_title)) == 1
+        and len(_normalize_title(film_title)) >= MIN_DISTINCTIVE_WORD_COUNT
+        # Replacing a whole subtitle names another part of a series.
+        and omitted_words not in map(_normalize_title, _split_segments(film_title))
+    )
 
 
 def _is_transliteration(mentioned_title: str, film_title: str) -> bool:
@@ -132,19 +170,11 @@ def _measure_similarity(first: list[str], second: list[str]) -> float:
     return fuzz.ratio("".join(first), "".join(second), processor=normalize_romanization)
 
 
-def _has_same_consonants(first: list[str], second: list[str]) -> bool:
+def _has_same_consonants(first: str, second: str) -> bool:
     """Ignore vowels, which vary between romanizations and which some scripts do not write."""
     consonants = _extract_consonants(first)
     return len(consonants) >= MIN_CONSONANT_COUNT and consonants == _extract_consonants(second)
 
 
-def _extract_consonants(words: list[str]) -> str:
-    return re.sub("[aeiou]", "", normalize_romanization("".join(words)))
-
-
-def _is_rewording(film_title: str, added_words: list[str], omitted_words: list[str]) -> bool:
-    shared_word_count = len(_normalize_title(film_title)) - len(omitted_words)
-    if not omitted_words or max(len(added_words), len(omitted_words)) >= shared_word_count:
-        return False
-    # Replacing a whole subtitle names another part of a series.
-    return not any(set(segment) <= set(omitted_words) for segment in _list_segments(film_title))
+def _extract_consonants(title: str) -> str:
+    return re.sub("[aeiou]", "", normalize_romanization("".join(_normalize_title(title))))

@@ -102,6 +102,12 @@ async def test_father_is_not_accepted_as_an_alias_of_his_son(database):
     assert await resolve_film(database, "Dovlatov", 2018, "Aleksey German") is None
 
 
+async def test_name_within_another_name_is_not_accepted_as_an_alias(database):
+    database.add_film(title="Traffickers", year=2012, directors=["Kim Hong-sun"])
+
+    assert await resolve_film(database, "Traffickers", 2012, "Kim Sun") is None
+
+
 async def test_film_beyond_the_first_search_page_is_found_in_the_credits(database):
     for _ in range(PAGE_SIZE):
         database.add_film(title="Home", year=2009, directors=["Other Director"])
@@ -130,12 +136,53 @@ async def test_shortened_title_that_fits_two_films_is_rejected(database):
     assert await resolve_film(database, "Three Colors", 1994, "Kieslowski") is None
 
 
-async def test_added_subtitle_requires_the_exact_year(database):
-    film = database.add_film(title="Nosferatu", year=1922, directors=["F. W. Murnau"])
-    title = "Nosferatu: A Symphony of Horror"
+async def test_first_part_without_its_label_requires_the_exact_year(database):
+    film = database.add_film(title="Kill Bill: Vol. 1", year=2003, directors=["Quentin Tarantino"])
 
-    assert await resolve_film(database, title, 1922, "Murnau") == film
-    assert await resolve_film(database, title, 1923, "Murnau") is None
+    assert await resolve_film(database, "Kill Bill", 2003, "Tarantino") == film
+    assert await resolve_film(database, "Kill Bill", 2004, "Tarantino") is None
+
+
+async def test_part_number_outranks_the_year_of_the_next_part(database):
+    title = "Back to the Future Part II"
+    film = database.add_film(title=title, year=1989, directors=["Robert Zemeckis"])
+    database.add_film(title="Back to the Future Part III", year=1990, directors=["Robert Zemeckis"])
+
+    assert await resolve_film(database, title, 1990, "Robert Zemeckis") == film
+
+
+async def test_unlisted_subtitle_of_a_little_known_film_requires_the_exact_year(database):
+    film = database.add_film(title="Q", year=1982, directors=["Larry Cohen"], vote_count=500)
+
+    assert await resolve_film(database, "Q: The Winged Serpent", 1982, "Larry Cohen") == film
+    assert await resolve_film(database, "Q: The Winged Serpent", 1983, "Larry Cohen") is None
+
+
+@pytest.mark.parametrize(
+    ("mentioned_title", "film_title"),
+    [
+        ("Heat: Dead Reckoning", "Heat"),
+        ("28 Days", "28 Days Later"),
+        ("Avatar: The Way of Fire", "Avatar: The Way of Water"),
+    ],
+)
+async def test_unlisted_variant_of_a_well_known_title_is_rejected(
+    database, mentioned_title, film_title
+):
+    database.add_film(title=film_title, year=2000, directors=["Some Director"], vote_count=8000)
+
+    assert await resolve_film(database, mentioned_title, 2000, "Some Director") is None
+
+
+@pytest.mark.parametrize(("vote_count", "is_accepted"), [(100, True), (101, False)])
+async def test_reworded_title_resolves_only_an_obscure_film(database, vote_count, is_accepted):
+    database.add_film(
+        title="Manila in the Claws of Light", year=1975, directors=["Brocka"], vote_count=vote_count
+    )
+
+    film = await resolve_film(database, "Manila in the Claws of Neon", 1975, "Brocka")
+
+    assert (film is not None) == is_accepted
 
 
 async def test_most_voted_of_duplicate_records_is_chosen(database):

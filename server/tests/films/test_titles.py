@@ -14,6 +14,9 @@ from films.titles import TitleMatch, compare_titles
         ("Fanny & Alexander", "Fanny and Alexander"),
         ("The Godfather: Part 2", "The Godfather Part II"),
         ("Jennifer 8", "Jennifer Eight"),
+        ("12 Monkeys", "Twelve Monkeys"),
+        ("Solaris (1972)", "Solaris"),
+        ("Dredd 3D", "Dredd"),
         ("Doctor Strangelove", "Dr. Strangelove"),
         ("LA Confidential", "L.A. Confidential"),
         ("Zerkalo", "Зеркало"),
@@ -27,7 +30,8 @@ def test_notation_does_not_prevent_an_exact_match(mentioned_title, film_title):
     ("mentioned_title", "film_title"),
     [
         ("Tetsuo", "Tetsuo: The Iron Man"),
-        ("Kill Bill", "Kill Bill: Vol. 1"),
+        ("Dr. Strangelove", "Dr. Strangelove or: How I Learned to Stop Worrying"),
+        ("The Assassination of Jesse James", "The Assassination of Jesse James by the Coward"),
         ("The Road Warrior", "Mad Max 2: The Road Warrior"),
         ("Tanpopo", "Tampopo"),
         ("Maindo gêmu", "Mind Game"),
@@ -42,14 +46,38 @@ def test_shortened_or_respelled_title_is_a_close_match(mentioned_title, film_tit
 @pytest.mark.parametrize(
     ("mentioned_title", "film_title"),
     [
-        ("Nosferatu: A Symphony of Horror", "Nosferatu"),
         ("John Carpenter's The Thing", "The Thing"),
-        ("Solaris (1972)", "Solaris"),
-        ("Manila in the Claws of Neon", "Manila in the Claws of Light"),
+        ("The Divergent Series: Insurgent", "Insurgent"),
     ],
 )
-def test_extended_or_reworded_title_is_a_loose_match(mentioned_title, film_title):
+def test_title_after_a_credit_or_series_name_is_a_close_match(mentioned_title, film_title):
+    assert compare_titles(mentioned_title, [film_title]) == TitleMatch.CLOSE
+
+
+@pytest.mark.parametrize(
+    ("mentioned_title", "film_title"),
+    [("Kill Bill", "Kill Bill: Vol. 1"), ("Dune: Part One", "Dune"), ("It Chapter One", "It")],
+)
+def test_label_of_a_first_part_is_optional(mentioned_title, film_title):
+    assert compare_titles(mentioned_title, [film_title]) == TitleMatch.FIRST_PART
+
+
+@pytest.mark.parametrize(
+    ("mentioned_title", "film_title"),
+    [
+        ("Nosferatu: A Symphony of Horror", "Nosferatu"),
+        ("Planet of the Apes", "Rise of the Planet of the Apes"),
+        ("Blade Runner", "Blade Runner 2049"),
+    ],
+)
+def test_added_subtitle_or_two_word_fragment_is_a_loose_match(mentioned_title, film_title):
     assert compare_titles(mentioned_title, [film_title]) == TitleMatch.LOOSE
+
+
+def test_one_replaced_word_of_a_long_title_is_a_rewording():
+    title_match = compare_titles("Manila in the Claws of Neon", ["Manila in the Claws of Light"])
+
+    assert title_match == TitleMatch.REWORDED
 
 
 @pytest.mark.parametrize(
@@ -64,6 +92,14 @@ def test_extended_or_reworded_title_is_a_loose_match(mentioned_title, film_title
         ("Rocky", "Rocky II"),
         ("Rocky III", "Rocky II"),
         ("Three Colors: Green", "Three Colors: Red"),
+        ("Walkabout Too", "Walkabout"),
+        ("Koyaanisqatsi 2000", "Koyaanisqatsi"),
+        ("Blade Runner 2099", "Blade Runner 2049"),
+        ("Back to the Future Part II", "Back to the Future Part III"),
+        ("The Matrix Reloaded", "The Matrix Revolutions"),
+        ("Harry Potter and the Cursed Child", "Harry Potter and the Deathly Hallows"),
+        ("Batman", "Batman Begins"),
+        ("Love", "Punch-Drunk Love"),
         ("Before Sunset", "Before Sunrise"),
         ("Late Autumn", "Late Spring"),
         ("?", "$"),
