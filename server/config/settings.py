@@ -61,11 +61,13 @@ CORS_ALLOW_HEADERS = [*default_headers, "x-device-id"]
 # PostgreSQL
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"]["ENGINE"] = "core.postgresql"
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 2,
     "max_size": 10,
     "timeout": 5,
+    # Ends the reconnection backoff early, so that service resumes soon after a long outage.
+    "reconnect_timeout": 2,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
