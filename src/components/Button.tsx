@@ -32,7 +32,7 @@ export function Button({
     <PaperButton
       mode={variant === 'primary' ? 'contained' : 'contained-tonal'}
       accessibilityLabel={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       icon={icon && (() => <Icon name={icon} color={isDisabled ? 'textDisabled' : iconColor} />)}
       disabled={isDisabled || isLoading}
       loading={isLoading}

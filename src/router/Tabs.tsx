@@ -24,6 +24,7 @@ export function Tabs(): ReactElement {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
+        tabBarButtonTestID: `tab-${route.name}`,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: typography.tabLabel,

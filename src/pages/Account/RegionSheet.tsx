@@ -66,6 +66,7 @@ export function RegionSheet({ onClose }: SheetProps): ReactElement {
         <View style={styles.pickerFrame}>
           <Picker
             accessibilityLabel="Country"
+            testID="region-picker"
             prompt="Streaming region"
             selectedValue={selectedRegion}
             onValueChange={setSelectedRegion}

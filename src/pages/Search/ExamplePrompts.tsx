@@ -48,7 +48,7 @@ const gridStyles = StyleSheet.create({
   container: { flexDirection: 'row', gap: spacing.sm },
   tile: { flex: 1 },
   illustration: { width: '100%', aspectRatio: 0.96 },
-  prompt: { marginTop: -spacing.sm, marginLeft: 10, marginRight: 2, marginBottom: 10 },
+  prompt: { marginTop: -spacing.xs, marginLeft: 9, marginRight: spacing.xs, marginBottom: 10 },
 });
 
 const listStyles = StyleSheet.create({

@@ -60,12 +60,12 @@ export function PromptForm({ control, onSubmit }: Props): ReactElement {
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
   input: {
-    minHeight: 78,
-    maxHeight: 140,
-    paddingTop: spacing.lg,
-    paddingBottom: 0,
+    minHeight: 72,
+    maxHeight: 120,
+    marginTop: 14,
+    paddingVertical: 0,
     lineHeight: typography.input.lineHeight,
     textAlignVertical: 'top',
   },
-  counter: { alignSelf: 'flex-end', marginRight: spacing.lg, marginBottom: 10 },
+  counter: { alignSelf: 'flex-end', marginRight: spacing.lg, marginBottom: spacing.sm },
 });

@@ -37,7 +37,7 @@ export function FilterChips({ itemsByFilter, selected, onSelect }: Props): React
             <Text
               variant="caption"
               color={isSelected ? 'text' : 'textMuted'}
-            >{`  ${formatNumber(itemCount)}`}</Text>
+            >{`\u2002${formatNumber(itemCount)}`}</Text>
           </Chip>
         );
       })}
