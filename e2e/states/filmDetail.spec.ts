@@ -20,7 +20,7 @@ test('top, saved, watched and offline', async ({ device }) => {
 
 for (const [name, prompt] of [
   ['rent-only', 'meditative Japanese film about grief'],
-  ['no-offers', 'Senegal'],
+  ['no-offers', 'Djibril Diop Mambéty'],
 ]) {
   test(name, async ({ device }) => {
     await device.searchFilms(prompt);

@@ -20,7 +20,7 @@ const MODEL_STATES = [
     'A short intermission',
   ],
   ['few-ratings', 'Seijun Suzuki', {}, 'Few ratings'],
-  ['not-streaming', 'a film from Senegal', {}, 'Not streaming in your region'],
+  ['not-streaming', 'Djibril Diop Mambéty', {}, 'Not streaming in your region'],
   ['six-chips', 'zombies by Romero', {}, 'Night of the Living Dead'],
 ] as const;
 
@@ -52,6 +52,8 @@ test('loaded', async ({ device }) => {
 });
 
 test('availability unknown', async ({ device }) => {
+  await device.page.routeWebSocket(/searches/, socket => socket.close());
+  await device.page.reload();
   await device.page.route(`${API_URL}/films/*`, route => route.abort());
   await device.page.route(`${API_URL}/search`, async route => {
     const search = await (await route.fetch()).json();

@@ -119,7 +119,7 @@ export class Device {
   async storeItems(items: { film_id: number }[]) {
     await this.page.evaluate(records => {
       for (const item of records) {
-        const record = { version: 1, data: { ...item, sync_state: 'local' } };
+        const record = { version: 1, data: { sync_state: 'local', ...item } };
         localStorage.setItem(`watchlist/${item.film_id}`, JSON.stringify(record));
       }
     }, items);
