@@ -40,6 +40,16 @@ test("reachability is probed at the app's own API", async () => {
   );
 });
 
+test("a successful probe overrides Android's report that the network is unreachable", async () => {
+  await launchApp();
+  await setOnline(false);
+  const [{ reachabilityTest }] = jest.mocked(NetInfo.configure).mock.lastCall!;
+
+  await act(() => reachabilityTest!({ ok: true } as Response));
+
+  expect(screen.queryByText(/You're offline/)).toBeNull();
+});
+
 test.each([
   [
     'a notification',

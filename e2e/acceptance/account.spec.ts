@@ -98,3 +98,13 @@ test('a region change applies to availability', async ({ device }) => {
   await device.tapButton(/^Tokyo Story, /);
   await expect(device.page.getByTestId('offers-Stream')).toContainText('BFI Player');
 });
+
+test('dragging its handle down closes a sheet', async ({ device }) => {
+  await device.openTab('Account');
+  await device.tapButton('Clear search history');
+
+  await device.dragBy(device.page.getByTestId('sheet-handle'), 0, 120);
+  await device.endTouch();
+
+  await expect(device.getText('Clear search history?')).toBeHidden();
+});

@@ -31,7 +31,7 @@ for (const [direction, distance] of [
     await device.seedWatchlist(['Tokyo Story']);
     await device.openTab('Watchlist');
 
-    await device.dragHorizontally(device.getRow('Tokyo Story'), distance);
+    await device.dragBy(device.getRow('Tokyo Story'), distance);
     await device.endTouch();
 
     await expect(device.getButton(/^Tokyo Story, .*, Watched$/)).toBeVisible();
@@ -42,7 +42,7 @@ test('a slow swipe is not a long press', async ({ device }) => {
   await device.seedWatchlist(['Tokyo Story']);
   await device.openTab('Watchlist');
 
-  await device.dragHorizontally(device.getRow('Tokyo Story'), -140);
+  await device.dragBy(device.getRow('Tokyo Story'), -140);
   await device.page.waitForTimeout(1000);
   await device.endTouch();
 

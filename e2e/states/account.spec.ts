@@ -21,10 +21,12 @@ test('entered, wrong and locked code', async ({ device }) => {
   await device.requestCode(email);
   await device.enterCode('481');
   await captureState(device, 'code-entry', /Resend in/);
-  await device.enterCode((await readSignInCode(email)) === '481203' ? '481204' : '481203');
+  const wrongCode = (await readSignInCode(email)) === '481203' ? '481204' : '481203';
+  await device.enterCode(wrongCode);
   await captureState(device, 'code-wrong', /That code isn't right/);
   for (let attempt = 2; attempt <= 6; attempt++) {
-    await Promise.all([device.page.waitForResponse(/verify/), device.tapButton('Sign in')]);
+    await device.enterCode(wrongCode);
+    await device.getText(/isn't right|Too many/).waitFor();
   }
   await captureState(device, 'code-locked', /Too many wrong attempts/);
 });

@@ -65,7 +65,7 @@ test('availability unknown', async ({ device }) => {
 });
 
 test('invalid prompt', async ({ device }) => {
-  const message = 'Use some words, not only punctuation.';
+  const message = "Describe what you'd like in 3 to 300 characters.";
   await stubError(device, '/search', 400, { code: 'invalid_prompt', message });
   await device.submitPrompt(FAMILY_PROMPT);
   await captureState(device, 'results-invalid-prompt', message);

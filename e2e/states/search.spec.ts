@@ -24,6 +24,8 @@ test('history, online and offline', async ({ device }) => {
   await captureState(device, 'search-history', 'Recent');
   await device.setOffline(true);
   await captureState(device, 'search-offline', /You're offline/);
+  await device.tapButton(/^Recent search: A road film/);
+  await captureState(device, 'results-reopened-offline', device.cards);
 });
 
 test('few searches left', async ({ device }) => {

@@ -23,7 +23,7 @@ test('guest list and swipe', async ({ device }) => {
   await device.openTab('Watchlist');
   await device.tapButton('Mark Chungking Express as watched');
   await captureState(device, 'watchlist-guest', 'Sign in to sync across devices');
-  await device.dragHorizontally(device.getRow('Paris, Texas'), -130);
+  await device.dragBy(device.getRow('Paris, Texas'), -130);
   await captureState(device, 'watchlist-swipe', 'Paris, Texas');
 });
 

@@ -141,11 +141,11 @@ export class Device {
     await this.endTouch();
   }
 
-  /** Drags horizontally and keeps the finger down. */
-  async dragHorizontally(target: Locator, distance: number) {
+  /** Drags from the center of `target`, and keeps the finger down. */
+  async dragBy(target: Locator, distanceX: number, distanceY = 0) {
     const { x, y } = await this.startTouch(target);
     for (let step = 1; step <= 10; step++) {
-      const touchPoints = [{ x: x + (distance * step) / 10, y }];
+      const touchPoints = [{ x: x + (distanceX * step) / 10, y: y + (distanceY * step) / 10 }];
       await this.session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     }
   }

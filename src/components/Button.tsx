@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
-import { radii, sizes, spacing, type ColorName } from '@/styles/tokens';
+import { colors, radii, sizes, spacing, type ColorName } from '@/styles/tokens';
 import { COMPACT_MAX_FONT_SCALE, typography } from '@/styles/typography';
 
 import { Icon, type IconName } from './Icon';
@@ -40,7 +40,7 @@ export function Button({
       compact
       style={[styles.button, style]}
       contentStyle={styles.content}
-      labelStyle={styles.label}
+      labelStyle={[styles.label, isLoading && styles.loadingLabel]}
     >
       {label}
     </PaperButton>
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
   button: { borderRadius: radii.control },
   content: { minHeight: sizes.button },
   label: { ...typography.button, marginHorizontal: spacing.sm },
+  loadingLabel: { color: colors.text },
 });

@@ -1,29 +1,45 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useOnReconnect } from '@/hooks/useOnReconnect';
 import { getImageUrl, type ImageSize } from '@/services/api/endpoints';
+import { useNetworkStore } from '@/store/network';
 import { ANIMATION_DURATION_MS } from '@/styles/tokens';
+import { getBackoffDelayMs } from '@/utils/backoff';
+
+const MAX_RETRY_COUNT = 3;
 
 type Props = Pick<ImageProps, 'blurRadius'> & { path: string | null; size: ImageSize };
 
-/** Covers its parent, whose own content is the placeholder when there is no image. */
+/** Covers its parent, whose own content is the placeholder while there is no image. */
 export function FilmImage({ path, size, blurRadius }: Props): ReactElement | null {
-  const [failedPath, setFailedPath] = useState<string | null>(null);
-  useOnReconnect(() => setFailedPath(null));
+  return path ? (
+    <RetryingImage key={path} source={getImageUrl(size, path)} blurRadius={blurRadius} />
+  ) : null;
+}
 
-  if (path === null || path === failedPath) return null;
+function RetryingImage(props: Pick<ImageProps, 'source' | 'blurRadius'>): ReactElement | null {
+  const isOnline = useNetworkStore(state => state.isOnline);
+  const [failureCount, setFailureCount] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
+  const hasFailed = failureCount > retryCount;
+
+  useEffect(() => {
+    if (!hasFailed || !isOnline || failureCount > MAX_RETRY_COUNT) return;
+    const timer = setTimeout(() => setRetryCount(failureCount), getBackoffDelayMs(failureCount));
+    return () => clearTimeout(timer);
+  }, [hasFailed, isOnline, failureCount]);
+
+  if (hasFailed) return null;
   return (
     <Image
-      source={getImageUrl(size, path)}
-      recyclingKey={path}
+      testID="film-image"
+      alt=""
       cachePolicy="memory-disk"
       transition={ANIMATION_DURATION_MS}
-      blurRadius={blurRadius}
-      onError={() => setFailedPath(path)}
-      alt=""
+      onError={() => setFailureCount(retryCount + 1)}
       style={StyleSheet.absoluteFill}
+      {...props}
     />
   );
 }

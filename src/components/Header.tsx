@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 
-import { colors, sizes } from '@/styles/tokens';
+import { colors, sizes, spacing } from '@/styles/tokens';
 import { COMPACT_MAX_FONT_SCALE } from '@/styles/typography';
 
 import { Icon, type IconName } from './Icon';
@@ -52,7 +52,11 @@ export function Header({ title, action, isOverArtwork = false }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  header: { height: sizes.header, backgroundColor: colors.transparent },
+  header: {
+    height: sizes.header,
+    paddingHorizontal: spacing.sm,
+    backgroundColor: colors.transparent,
+  },
   title: { flex: 1, alignItems: 'center' },
   action: {
     width: sizes.touchTarget,

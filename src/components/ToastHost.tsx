@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { useSessionStore } from '@/store/session';
-import { colors, radii, sizes, spacing } from '@/styles/tokens';
+import { ANIMATION_DURATION_MS, colors, radii, sizes, spacing } from '@/styles/tokens';
 
 import { useActionBarHeight } from './ActionBar';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function ToastHost(): ReactElement {
       // The action bar is taller than the tab bar, so this offset clears both.
       bottomOffset={useActionBarHeight() + spacing.sm}
       visibilityTime={TOAST_DURATION_MS}
+      animationConfig={{ type: 'timing', duration: useReducedMotion() ? 0 : ANIMATION_DURATION_MS }}
     />
   );
 }

@@ -18,8 +18,11 @@ export function saveWithStatus(film: FilmSnapshot, status: WatchStatus): void {
 }
 
 export function removeWithUndo(item: WatchlistItem): void {
+  removedItems = [
+    ...removedItems.filter(({ film_id }) => !watchlistReplica.getSavedItem(film_id)),
+    item,
+  ];
   confirmEdit(removeItem(watchlistReplica, item.film_id));
-  removedItems = [...removedItems.filter(({ film_id }) => film_id !== item.film_id), item];
   showToast(`Removed ${removedItems.length === 1 ? item.title : `${removedItems.length} films`}`, {
     onUndo: () =>
       confirmEdit(Promise.all(removedItems.map(removed => restoreItem(watchlistReplica, removed)))),

@@ -1,11 +1,11 @@
 import type { IconName } from '@/components/Icon';
 import { useNetworkStore } from '@/store/network';
 import { useSyncStore } from '@/store/sync';
-import { selectPendingCount, useWatchlistStore } from '@/store/watchlist';
+import { selectUnsyncedCount, useWatchlistStore } from '@/store/watchlist';
 import { formatAge, formatCount } from '@/utils/format';
 
 type SyncStatus = {
-  kind: 'offline' | 'failed' | 'first_sync' | 'syncing' | 'synced';
+  kind: 'offline' | 'failed' | 'syncing' | 'synced';
   icon: IconName;
   message: string;
 };
@@ -14,13 +14,13 @@ type SyncStatus = {
 export function useSyncStatus(): SyncStatus {
   const isOnline = useNetworkStore(state => state.isOnline);
   const error = useSyncStore(state => state.error);
-  const pendingCount = useWatchlistStore(selectPendingCount);
+  const unsyncedCount = useWatchlistStore(selectUnsyncedCount);
   const pulledAt = useWatchlistStore(state => state.checkpoint.pulledAt);
 
   if (!isOnline) {
     const message =
-      pendingCount > 0
-        ? `Offline. ${formatCount(pendingCount, 'change')} will sync when you reconnect.`
+      unsyncedCount > 0
+        ? `Offline. ${formatCount(unsyncedCount, 'change')} will sync when you reconnect.`
         : 'Offline. Changes will sync when you reconnect.';
     return { kind: 'offline', icon: 'cloud-offline-outline', message };
   }
@@ -29,9 +29,8 @@ export function useSyncStatus(): SyncStatus {
       error.code === 'watchlist_full' ? error.message : "Couldn't sync. We'll keep trying.";
     return { kind: 'failed', icon: 'alert-circle-outline', message };
   }
-  if (pulledAt === null || pendingCount > 0) {
-    const kind = pulledAt === null ? 'first_sync' : 'syncing';
-    return { kind, icon: 'sync-outline', message: 'Syncing your watchlist…' };
+  if (pulledAt === null || unsyncedCount > 0) {
+    return { kind: 'syncing', icon: 'sync-outline', message: 'Syncing your watchlist…' };
   }
   return {
     kind: 'synced',

@@ -23,7 +23,6 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
-        tabBarAccessibilityLabel: route.name,
         tabBarButtonTestID: `tab-${route.name}`,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,

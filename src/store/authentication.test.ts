@@ -76,6 +76,32 @@ test.each([
   );
 });
 
+test('deleting an account that is already deleted succeeds', async () => {
+  api.routes['DELETE /account'].mockRejectedValue(buildHttpError('account_deleted'));
+
+  await expect(deleteAccount()).resolves.toBeUndefined();
+});
+
+test('a token that cannot be decrypted expires the session', async () => {
+  jest
+    .spyOn(environment.tokenStorage, 'getItemAsync')
+    .mockRejectedValueOnce(new Error('Keystore.'));
+
+  await loadStores(environment);
+
+  expect(getSessionStatus()).toBe('expired');
+});
+
+test('a pending change survives the loss of the account record', async () => {
+  await AsyncStorage.removeItem('account/current');
+  await loadStores(environment);
+
+  await signIn(ACCOUNT.email, '481203');
+  await requestSync();
+
+  expect(api.watchlist.items).toMatchObject([{ film_id: 1 }]);
+});
+
 test('signing out revokes the token', async () => {
   await signOut();
 

@@ -26,8 +26,11 @@ export async function restoreSession(storage: TokenStorage): Promise<void> {
   const [account] = await accountCollection.loadRecords();
   if (account) {
     await watchlistReplica.attachAccount(account.id);
-    useSessionStore.setState({ account, token: await tokenStorage.getItemAsync(TOKEN_KEY) });
+    // Android throws if its keystore can no longer decrypt the token. A new sign-in replaces it.
+    const token = await tokenStorage.getItemAsync(TOKEN_KEY).catch(() => null);
+    useSessionStore.setState({ account, token });
   } else {
+    await watchlistReplica.suspendAccount();
     // This also deletes a token that the iOS keychain kept from an earlier installation.
     await clearAccountData();
   }
@@ -65,7 +68,13 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
-  await api.deleteAccount();
+  try {
+    await api.deleteAccount();
+  } catch (error) {
+    // This request or a concurrent one can report `account_deleted`, which ends the session.
+    const isDeleted = useSessionStore.getState().account === null;
+    if (!isDeleted) throw error;
+  }
   await clearAllData();
 }
 
@@ -93,7 +102,6 @@ async function clearAccountData(): Promise<void> {
 
 async function clearAllData(): Promise<void> {
   await clearAccountData();
-  await watchlistReplica.purgeItems(watchlistReplica.findItems(() => true));
   await clearDeviceHistory();
   await clearFilmCache();
 }

@@ -7,7 +7,7 @@ import { RECENT_SEARCHES } from '@/services/storage/schemas';
 import type { RecentSearch } from '@/types/records';
 import { getFilmIds } from '@/utils/films';
 
-import { isSignedIn, useSessionStore } from './session';
+import { isSignedIn } from './session';
 
 const MAX_RECENT_SEARCH_COUNT = 20;
 
@@ -46,7 +46,7 @@ export async function refreshHistory(): Promise<void> {
 
 /** Clears the server first, so a failure never looks as if the prompts were deleted. */
 export async function clearHistory(): Promise<void> {
-  if (useSessionStore.getState().account) await deleteSearches();
+  if (isSignedIn()) await deleteSearches();
   await clearDeviceHistory();
 }
 

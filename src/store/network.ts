@@ -10,7 +10,11 @@ export function monitorNetwork(): () => void {
   // NetInfo's default reachability probe goes to a third party.
   NetInfo.configure({
     reachabilityUrl: `${getApiConfiguration().baseUrl}/health`,
-    reachabilityTest: async response => response.ok,
+    async reachabilityTest(response) {
+      // Android reports an unvalidated network as unreachable, and NetInfo does not correct that.
+      if (response.ok) useNetworkStore.setState({ isOnline: true });
+      return response.ok;
+    },
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {

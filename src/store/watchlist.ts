@@ -15,8 +15,8 @@ export function useSavedItem(filmId: number): WatchlistItem | undefined {
   return item?.deleted ? undefined : item;
 }
 
-export function selectPendingCount({ items }: ReplicaState): number {
-  return [...items.values()].filter(item => item.sync_state === 'pending').length;
+export function selectUnsyncedCount({ items }: ReplicaState): number {
+  return [...items.values()].filter(item => item.sync_state !== 'synced').length;
 }
 
 /** Returns the ids of the watched films, the latest first. */

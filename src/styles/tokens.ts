@@ -4,6 +4,7 @@ export const colors = {
   surfaceRaised: '#1D1D20',
   surfaceTranslucent: 'rgba(22, 22, 24, 0.7)',
   controlBackground: '#262629',
+  sheetControlBackground: '#303035',
   chipBackground: '#2A2A2E',
   outline: 'rgba(255, 255, 255, 0.1)',
   barFill: 'rgba(8, 8, 9, 0.92)',
@@ -43,6 +44,7 @@ export const sizes = {
   header: 48,
   touchTarget: 44,
   cardPosterWidth: 100,
+  narrowCardPosterWidth: 80,
   rowPosterWidth: 60,
 } as const;
 

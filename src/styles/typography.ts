@@ -37,7 +37,7 @@ export const typography = {
   title: createFontStyle('Fraunces-SemiBold', 22, 26),
   rowTitle: createFontStyle('Fraunces-SemiBold', 18, 23),
   quote: createFontStyle('Fraunces-Italic', 22, 28),
-  longQuote: createFontStyle('Fraunces-Italic', 17, 24),
+  smallQuote: createFontStyle('Fraunces-Italic', 17, 24),
   digit: createFontStyle('Inter-SemiBold', 26, 32),
   section: createFontStyle('Inter-SemiBold', 18, 24),
   button: createFontStyle('Inter-SemiBold', 16, 22),

@@ -3,7 +3,7 @@ import type { RemoteWatchlistItem } from './api';
 export type WatchStatus = RemoteWatchlistItem['status'];
 
 export type WatchlistItem = RemoteWatchlistItem & {
-  /** `local` belongs to no account yet; `pending` awaits the server's confirmation. */
+  /** `local` has not been merged into an account; `pending` awaits the server's confirmation. */
   sync_state: 'local' | 'pending' | 'synced';
 };
 

@@ -42,6 +42,7 @@ export function formatDay(timestamp: string): string {
   return date.format(date.isSame(today, 'year') ? 'MMMM D' : 'MMMM D, YYYY');
 }
 
-export function quotePrompt(prompt: string): string {
-  return `“${prompt.replace(/\s+/g, ' ')}”`;
+/** Returns midnight UTC as a time of day in the device's time zone. */
+export function formatResetTime(): string {
+  return dayjs(new Date().setUTCHours(24, 0, 0, 0)).format('h:mm A');
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { showToast } from '@/components/ToastHost';
 import { clearHistory } from '@/store/history';
-import { useSessionStore } from '@/store/session';
+import { selectSessionStatus, useSessionStore } from '@/store/session';
 
 import { ConfirmationSheet, type SheetProps } from './ConfirmationSheet';
 
 export function ClearHistorySheet({ onClose }: SheetProps): ReactElement {
-  const hasAccount = useSessionStore(state => state.account !== null);
+  const isSignedIn = useSessionStore(selectSessionStatus) === 'signed_in';
 
   async function handleConfirm(): Promise<void> {
     await clearHistory();
@@ -17,7 +17,7 @@ export function ClearHistorySheet({ onClose }: SheetProps): ReactElement {
   return (
     <ConfirmationSheet
       title="Clear search history?"
-      message={`This removes your prompts and their results from ${hasAccount ? 'every device' : 'this device'}. Your watchlist stays as it is.`}
+      message={`This removes your prompts and their results from ${isSignedIn ? 'every device' : 'this device'}. Your watchlist stays as it is.`}
       confirmLabel="Clear history"
       cancelLabel="Keep history"
       onConfirm={handleConfirm}

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Text } from '@/components/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { ANIMATION_DURATION_MS, colors, radii, spacing } from '@/styles/tokens';
+import { colors, spacing } from '@/styles/tokens';
+
+import { SheetSurface } from './SheetSurface';
 
 export type SheetProps = { onClose: () => void };
 
@@ -33,7 +33,6 @@ export function ConfirmationSheet({
   onClose,
   children,
 }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
   const { isRunning, error, runAction } = useAsyncAction();
 
   return (
@@ -48,13 +47,7 @@ export function ConfirmationSheet({
             style={styles.modal}
             contentContainerStyle={styles.shrinkable}
           >
-            <Animated.View
-              entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
-              style={[
-                styles.sheet,
-                { paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.sm },
-              ]}
-            >
+            <SheetSurface onDismiss={onClose}>
               {/* Only the explanation scrolls, so the field and the buttons stay visible. */}
               <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.group}>
                 <Text role="heading" variant="title">
@@ -71,9 +64,14 @@ export function ConfirmationSheet({
                   isLoading={isRunning}
                   onPress={() => runAction(() => onConfirm().then(onClose))}
                 />
-                <Button label={cancelLabel} variant="tonal" onPress={onClose} />
+                <Button
+                  label={cancelLabel}
+                  variant="tonal"
+                  onPress={onClose}
+                  style={styles.cancelButton}
+                />
               </View>
-            </Animated.View>
+            </SheetSurface>
           </Modal>
         </View>
       </KeyboardAvoidingView>
@@ -85,14 +83,6 @@ const styles = StyleSheet.create({
   viewport: { flex: 1 },
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   shrinkable: { flexShrink: 1 },
-  sheet: {
-    flexShrink: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surfaceRaised,
-  },
+  cancelButton: { backgroundColor: colors.sheetControlBackground },
   group: { gap: spacing.sm },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { TextField } from '@/components/TextField';
 import { convertToApiError } from '@/services/api/errors';
 import { requestSignInCode } from '@/store/authentication';
@@ -23,11 +24,14 @@ export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
 
   const submitEmail = handleSubmit(async values => {
     const email = normalizeEmail(values.email);
+    // On Android, the next page's KeyboardAvoidingView misses a keyboard that is already open.
+    Keyboard.dismiss();
     try {
       await requestSignInCode(email);
       onCodeSent(email);
     } catch (error) {
-      setError('email', { message: convertToApiError(error).message });
+      const { code, message } = convertToApiError(error);
+      setError(code === 'invalid_email' ? 'email' : 'root', { message });
     }
   });
 
@@ -46,6 +50,7 @@ export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
         autoCorrect={false}
         returnKeyType="send"
       />
+      <ErrorNotice message={formState.errors.root?.message} />
       <Button
         label={formState.isSubmitting ? 'Sending…' : 'Send code'}
         isLoading={formState.isSubmitting}

@@ -18,7 +18,9 @@ export function ProfileCard({ email }: { email: string }): ReactElement {
           <Text variant="title">{email.charAt(0).toUpperCase()}</Text>
         </View>
         <View style={styles.texts}>
-          <Text variant="button">{email}</Text>
+          <Text variant="button" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
           <Notice
             icon={icon}
             iconColor={kind === 'synced' ? 'successText' : 'textMuted'}

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Picker } from '@react-native-picker/picker';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -19,6 +20,7 @@ import { typography } from '@/styles/typography';
 import { listRegions } from '@/utils/regions';
 
 import type { SheetProps } from './ConfirmationSheet';
+import { SheetHandle } from './SheetHandle';
 
 export function RegionSheet({ onClose }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -50,10 +52,12 @@ export function RegionSheet({ onClose }: SheetProps): ReactElement {
       accessible={false}
       topInset={insets.top}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      // The default background and handle are announced as controls.
+      backgroundComponent={Background}
+      handleComponent={SheetHandle}
     >
       <BottomSheetView
+        onAccessibilityEscape={() => sheet.current?.dismiss()}
         style={[
           styles.content,
           { paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.sm },
@@ -98,10 +102,13 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.scrim },
   background: { borderRadius: radii.sheet, backgroundColor: colors.surfaceRaised },
-  handle: { width: 36, backgroundColor: colors.textDisabled },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   pickerFrame: {
     marginVertical: spacing.sm,

@@ -2,7 +2,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { signOut } from '@/store/authentication';
 import { useNetworkStore } from '@/store/network';
 import { requestSync } from '@/store/sync';
-import { selectPendingCount, watchlistReplica } from '@/store/watchlist';
+import { selectUnsyncedCount, watchlistReplica } from '@/store/watchlist';
 
 type SignOutAction = { isSigningOut: boolean; requestSignOut: () => void };
 
@@ -23,5 +23,5 @@ export function useSignOut(onPendingChanges: () => void): SignOutAction {
 }
 
 function hasPendingChanges(): boolean {
-  return selectPendingCount(watchlistReplica.store.getState()) > 0;
+  return selectUnsyncedCount(watchlistReplica.store.getState()) > 0;
 }

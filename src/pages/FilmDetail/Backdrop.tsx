@@ -9,12 +9,13 @@ import { colors } from '@/styles/tokens';
 /** The distance that the picture continues behind the content while it fades out. */
 const OVERLAP_HEIGHT = 44;
 
-type Props = { path: string | null; contentTop: number };
+type Props = { path: string | null; posterPath: string | null; contentTop: number };
 
-export function Backdrop({ path, contentTop }: Props): ReactElement {
+export function Backdrop({ path, posterPath, contentTop }: Props): ReactElement {
   return (
     <View style={[styles.backdrop, { height: contentTop + OVERLAP_HEIGHT }]}>
-      <Icon name="film-outline" size={64} color="accentOutline" />
+      {!posterPath && <Icon name="film-outline" size={64} color="accentOutline" />}
+      <FilmImage path={posterPath} size="w342" blurRadius={40} />
       <FilmImage path={path} size="w780" />
       <LinearGradient
         colors={[colors.artworkOverlay, colors.transparent, colors.transparent, colors.background]}
@@ -28,6 +29,7 @@ export function Backdrop({ path, contentTop }: Props): ReactElement {
 const styles = StyleSheet.create({
   backdrop: {
     position: 'absolute',
+    overflow: 'hidden',
     top: 0,
     left: 0,
     right: 0,

@@ -104,7 +104,7 @@ describe('where to watch', () => {
       availability: buildAvailability(1, { stream: [], rent: [], buy: [] }),
     });
 
-    expect(screen.getByText(/No service rents or sells it/)).toBeOnTheScreen();
+    expect(screen.getByText(/isn't available to rent or buy/)).toBeOnTheScreen();
   });
 
   test('the watch link opens in the browser', async () => {

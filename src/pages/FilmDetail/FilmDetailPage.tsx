@@ -37,7 +37,11 @@ export function FilmDetailPage({ route }: StackPageProps<'FilmDetail'>): ReactEl
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > BACKDROP_GAP)}
         scrollEventThrottle={16}
       >
-        <Backdrop path={listing.film?.backdrop_path ?? null} contentTop={contentTop} />
+        <Backdrop
+          path={listing.film?.backdrop_path ?? null}
+          posterPath={snapshot.poster_path}
+          contentTop={contentTop}
+        />
         <View
           style={[
             styles.content,

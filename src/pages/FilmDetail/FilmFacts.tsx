@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Notice } from '@/components/Notice';
 import { Poster } from '@/components/Poster';
 import { Rating } from '@/components/Rating';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import type { ListingState } from '@/hooks/useFilmListing';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import { spacing } from '@/styles/tokens';
 import type { FilmSnapshot } from '@/types/watchlist';
 import { isLongTitle } from '@/utils/films';
 import { formatYearAndRuntime } from '@/utils/format';
 
-const MIN_DISPLAY_TITLE_WINDOW_WIDTH = 360;
-
 type Props = { snapshot: FilmSnapshot; listing: ListingState };
 
 export function FilmFacts({ snapshot, listing: { film, isLoading } }: Props): ReactElement {
   const { title, year, director, poster_path } = film ?? snapshot;
-  const hasLargeText = useHasLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_TITLE_WINDOW_WIDTH;
+  const { hasLargeText, isNarrow } = useLayoutConstraints();
 
   return (
     <View style={hasLargeText ? styles.column : styles.row}>
@@ -38,8 +36,15 @@ export function FilmFacts({ snapshot, listing: { film, isLoading } }: Props): Re
         </Text>
         {film && <Rating film={film} />}
         {!film && isLoading && <Skeleton width={140} height={28} />}
+        {!film && !isLoading && (
+          <Notice
+            icon="help-circle-outline"
+            message="Rating unavailable"
+            style={styles.missingRating}
+          />
+        )}
       </View>
-      <Poster path={poster_path} width={108} />
+      <Poster path={poster_path} width={isNarrow ? 92 : 108} />
     </View>
   );
 }
@@ -51,4 +56,5 @@ const styles = StyleSheet.create({
   factsBesidePoster: { flex: 1, alignSelf: 'flex-end', paddingTop: spacing.sm },
   director: { marginTop: spacing.xs },
   year: { marginBottom: spacing.sm },
+  missingRating: { minHeight: 28 },
 });

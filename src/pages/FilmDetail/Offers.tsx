@@ -6,13 +6,13 @@ import { ChipList } from '@/components/ChipList';
 import { Divider } from '@/components/Divider';
 import { ExternalLink } from '@/components/ExternalLink';
 import { Text } from '@/components/Text';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import { spacing } from '@/styles/tokens';
 import type { Availability } from '@/types/api';
 
 export function Offers({ availability }: { availability: Availability }): ReactElement {
   const { stream, rent, buy, watch_url } = availability;
-  const hasLargeText = useHasLargeText();
+  const { hasLargeText } = useLayoutConstraints();
   const paidGroups = [
     { label: 'Rent', services: rent },
     { label: 'Buy', services: buy },
@@ -23,7 +23,7 @@ export function Offers({ availability }: { availability: Availability }): ReactE
       <Card style={styles.emptyCard}>
         <Text color="textBody">Not streaming in your region</Text>
         <Text variant="caption" color="textMuted">
-          No service rents or sells it there right now either.
+          {"It isn't available to rent or buy either."}
         </Text>
       </Card>
     );

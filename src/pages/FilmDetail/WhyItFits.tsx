@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { PromptQuote } from '@/components/PromptQuote';
 import { Text } from '@/components/Text';
 import { useHistoryStore } from '@/store/history';
-import { quotePrompt } from '@/utils/format';
 
 import { Section } from './Section';
 
@@ -14,9 +14,7 @@ export function WhyItFits({ text }: { text: string }): ReactElement {
   return (
     <Section title="Why it fits">
       {source && (
-        <Text variant="longQuote" color="textMuted">
-          {quotePrompt(source.search.prompt)}
-        </Text>
+        <PromptQuote prompt={source.search.prompt} variant="smallQuote" color="textMuted" />
       )}
       <Text color="textBody">{text}</Text>
     </Section>

@@ -10,7 +10,7 @@ import { describeRating, Rating } from '@/components/Rating';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFilmListing } from '@/hooks/useFilmListing';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import { ANIMATION_DURATION_MS, colors, sizes, spacing } from '@/styles/tokens';
 import type { SearchItem } from '@/types/api';
 import type { FilmSnapshot } from '@/types/watchlist';
@@ -24,7 +24,7 @@ type Props = { item: SearchItem; onOpen: (snapshot: FilmSnapshot) => void };
 
 export function ResultCard({ item, onOpen }: Props): ReactElement {
   const listing = useFilmListing(item.film.film_id);
-  const hasLargeText = useHasLargeText();
+  const { hasLargeText, isNarrow } = useLayoutConstraints();
   const film = listing.film ?? item.film;
   const snapshot = createFilmSnapshot({ ...item, film });
   const label = [
@@ -46,9 +46,16 @@ export function ResultCard({ item, onOpen }: Props): ReactElement {
             />
           </View>
           <View style={[styles.summary, !hasLargeText && styles.summaryRow]}>
-            <Poster path={film.poster_path} width={sizes.cardPosterWidth} />
+            <Poster
+              path={film.poster_path}
+              width={isNarrow ? sizes.narrowCardPosterWidth : sizes.cardPosterWidth}
+            />
             <View style={[styles.facts, !hasLargeText && styles.factsBesidePoster]}>
-              <Text role="heading" variant={isLongTitle(film.title) ? 'rowTitle' : 'title'}>
+              <Text
+                role="heading"
+                variant={isNarrow || isLongTitle(film.title) ? 'rowTitle' : 'title'}
+                style={!hasLargeText && styles.titleBesideStar}
+              >
                 {film.title}
               </Text>
               <Text variant="label">{film.director}</Text>
@@ -81,7 +88,8 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.lg },
   summaryRow: { flexDirection: 'row', alignItems: 'flex-start' },
   facts: { gap: 2 },
-  factsBesidePoster: { flex: 1, alignSelf: 'flex-end', paddingTop: sizes.touchTarget - spacing.sm },
+  factsBesidePoster: { flex: 1, alignSelf: 'flex-end' },
+  titleBesideStar: { marginRight: sizes.touchTarget - spacing.xs },
   year: { marginBottom: spacing.sm },
   reason: { gap: spacing.xs, marginTop: spacing.xs },
   star: { position: 'absolute', top: spacing.sm, right: spacing.sm },

@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { OFFLINE_SEARCH_MESSAGE } from '@/constants/messages';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useNetworkStore } from '@/store/network';
 import { RESULT_COUNT, useSearchStore } from '@/store/search';
 import { useSettingsStore } from '@/store/settings';
 import type { FilmSnapshot } from '@/types/watchlist';
@@ -19,6 +21,7 @@ type Props = { isSlow: boolean; onOpen: (snapshot: FilmSnapshot) => void };
 
 export function ResultList({ isSlow, onOpen }: Props): ReactElement {
   const { items, isLoading } = useSearchStore();
+  const isOnline = useNetworkStore(state => state.isOnline);
   const region = useSettingsStore(state => state.region);
   const missingRanks = Array.from({ length: RESULT_COUNT }, (_, index) => index + 1).slice(
     items.length,
@@ -30,6 +33,9 @@ export function ResultList({ isSlow, onOpen }: Props): ReactElement {
 
   return (
     <>
+      {!isOnline && (
+        <Notice icon="cloud-offline-outline" color="textBody" message={OFFLINE_SEARCH_MESSAGE} />
+      )}
       {isSlow && <Notice icon="hourglass-outline" color="textBody" message={SLOW_MESSAGE} />}
       {!isLoading && missingRanks.length > 0 && (
         <Notice

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useNetworkStore } from '@/store/network';
 import { requestOtherFilms, RESULT_COUNT, useSearchStore } from '@/store/search';
 import { colors, radii, sizes } from '@/styles/tokens';
 import { COMPACT_MAX_FONT_SCALE } from '@/styles/typography';
@@ -12,6 +13,7 @@ type Props = { isSlow: boolean; onCancel: () => void };
 
 export function ResultsActionBar({ isSlow, onCancel }: Props): ReactElement {
   const { items, isLoading } = useSearchStore();
+  const isOnline = useNetworkStore(state => state.isOnline);
   return (
     <ActionBar>
       {!isLoading && (
@@ -19,6 +21,7 @@ export function ResultsActionBar({ isSlow, onCancel }: Props): ReactElement {
           label="Try again"
           icon="refresh"
           variant="tonal"
+          isDisabled={!isOnline}
           onPress={requestOtherFilms}
           style={styles.button}
         />

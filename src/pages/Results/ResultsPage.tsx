@@ -3,18 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useActionBarHeight } from '@/components/ActionBar';
 import { Header } from '@/components/Header';
-import { Text } from '@/components/Text';
+import { PromptQuote } from '@/components/PromptQuote';
 import { useSearchStore } from '@/store/search';
 import { spacing } from '@/styles/tokens';
 import type { StackPageProps } from '@/types/navigation';
-import { quotePrompt } from '@/utils/format';
 
 import { ResultList } from './ResultList';
 import { ResultsActionBar } from './ResultsActionBar';
 import { SearchError } from './SearchError';
 import { useIsSearchSlow } from './useIsSearchSlow';
-
-const LONG_PROMPT_LENGTH = 80;
 
 export function ResultsPage({ navigation }: StackPageProps<'Results'>): ReactElement {
   const { id, prompt, error } = useSearchStore();
@@ -36,17 +33,12 @@ export function ResultsPage({ navigation }: StackPageProps<'Results'>): ReactEle
         key={id}
         contentContainerStyle={[styles.content, { paddingBottom: actionBarHeight + spacing.lg }]}
       >
-        <Text
-          variant={prompt.length > LONG_PROMPT_LENGTH ? 'longQuote' : 'quote'}
-          style={styles.prompt}
-        >
-          {quotePrompt(prompt)}
-        </Text>
+        <PromptQuote prompt={prompt} variant="quote" />
         {error ? (
           <SearchError
             error={error}
             onEdit={editPrompt}
-            onSignIn={() => navigation.popTo('Tabs', { screen: 'Account' })}
+            onOpenTab={screen => navigation.popTo('Tabs', { screen })}
           />
         ) : (
           <ResultList
@@ -62,6 +54,5 @@ export function ResultsPage({ navigation }: StackPageProps<'Results'>): ReactEle
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
-  prompt: { marginVertical: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

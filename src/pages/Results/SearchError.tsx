@@ -4,24 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState, type EmptyStateContent } from '@/components/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import type { ApiError } from '@/services/api/errors';
 import { retrySearch } from '@/store/search';
 import { selectSessionStatus, useSessionStore } from '@/store/session';
-import { spacing } from '@/styles/tokens';
+import { formatResetTime } from '@/utils/format';
 
-const REFUND_MESSAGE = "It didn't count toward your daily limit.";
+const REFUND_MESSAGE = "This search didn't count toward your daily limit.";
 
-type Props = { error: ApiError; onEdit: () => void; onSignIn: () => void };
+type Props = {
+  error: ApiError;
+  onEdit: () => void;
+  onOpenTab: (name: 'Account' | 'Watchlist') => void;
+};
 
 type ErrorContent = EmptyStateContent & { action?: { label: string; onPress: () => void } };
 
 export function SearchError(props: Props): ReactElement {
   const isSignedIn = useSessionStore(selectSessionStatus) === 'signed_in';
+  const { isShort } = useLayoutConstraints();
   const { action, ...content } = describeError(props, isSignedIn);
   useAnnouncement(`${content.title}. ${content.message}`);
 
   return (
-    <View style={styles.container}>
+    <View style={!isShort && styles.container}>
       <EmptyState {...content}>
         {action && <Button {...action} />}
         <Button label="Retry" variant={action ? 'tonal' : 'primary'} onPress={retrySearch} />
@@ -30,9 +36,10 @@ export function SearchError(props: Props): ReactElement {
   );
 }
 
-function describeError({ error, onEdit, onSignIn }: Props, isSignedIn: boolean): ErrorContent {
+function describeError({ error, onEdit, onOpenTab }: Props, isSignedIn: boolean): ErrorContent {
   const { code, message } = error;
   const editAction = { label: 'Rephrase', onPress: onEdit };
+  const onSignIn = (): void => onOpenTab('Account');
   switch (code) {
     case 'timeout':
       return { icon: 'hourglass-outline', title: 'That took too long', message: REFUND_MESSAGE };
@@ -43,8 +50,15 @@ function describeError({ error, onEdit, onSignIn }: Props, isSignedIn: boolean):
         message: `We can't recommend films right now. ${REFUND_MESSAGE}`,
       };
     case 'limit_reached': {
-      const action = isSignedIn ? undefined : { label: 'Sign in for more', onPress: onSignIn };
-      return { icon: 'moon-outline', title: "That's a wrap for today", message, action };
+      const action = isSignedIn
+        ? { label: 'Open my watchlist', onPress: () => onOpenTab('Watchlist') }
+        : { label: 'Sign in for more', onPress: onSignIn };
+      return {
+        icon: 'moon-outline',
+        title: "That's a wrap for today",
+        message: `${message} That's ${formatResetTime()} for you.`,
+        action,
+      };
     }
     case 'no_matches':
       return { icon: 'search-outline', title: 'Nothing on the bill', message, action: editAction };
@@ -76,5 +90,5 @@ function describeError({ error, onEdit, onSignIn }: Props, isSignedIn: boolean):
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xxl },
+  container: { paddingTop: 72 },
 });

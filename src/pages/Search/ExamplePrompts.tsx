@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { EXAMPLE_PROMPTS } from '@/constants/examplePrompts';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import { colors, radii, spacing } from '@/styles/tokens';
 
 export function ExamplePrompts({ onSelect }: { onSelect: (prompt: string) => void }): ReactElement {
-  const layoutStyles = useHasLargeText() ? listStyles : gridStyles;
+  const layoutStyles = useLayoutConstraints().hasLargeText ? listStyles : gridStyles;
   return (
     <View style={styles.section}>
       <Text role="heading" variant="section">
@@ -48,7 +48,7 @@ const gridStyles = StyleSheet.create({
   container: { flexDirection: 'row', gap: spacing.sm },
   tile: { flex: 1 },
   illustration: { width: '100%', aspectRatio: 0.96 },
-  prompt: { marginTop: -spacing.xs, marginLeft: 9, marginRight: spacing.xs, marginBottom: 10 },
+  prompt: { marginTop: -spacing.xs, marginHorizontal: spacing.sm, marginBottom: 10 },
 });
 
 const listStyles = StyleSheet.create({

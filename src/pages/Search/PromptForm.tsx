@@ -67,5 +67,10 @@ const styles = StyleSheet.create({
     lineHeight: typography.input.lineHeight,
     textAlignVertical: 'top',
   },
-  counter: { alignSelf: 'flex-end', marginRight: spacing.lg, marginBottom: spacing.sm },
+  counter: {
+    alignSelf: 'flex-end',
+    marginTop: 2,
+    marginRight: spacing.lg,
+    marginBottom: spacing.sm,
+  },
 });

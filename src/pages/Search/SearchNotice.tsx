@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/Notice';
+import { OFFLINE_SEARCH_MESSAGE } from '@/constants/messages';
 import { useNetworkStore } from '@/store/network';
 import { useUsageStore } from '@/store/usage';
 import { formatCount } from '@/utils/format';
@@ -14,12 +15,11 @@ export function SearchNotice(): ReactElement | null {
   const usage = useUsageStore(state => state.usage);
 
   if (!isOnline) {
-    const message = "You're offline. Searching needs a connection.";
     return (
       <Notice
         icon="cloud-offline-outline"
         color="textBody"
-        message={message}
+        message={OFFLINE_SEARCH_MESSAGE}
         style={styles.notice}
       />
     );

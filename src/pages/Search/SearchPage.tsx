@@ -61,7 +61,7 @@ export function SearchPage({ navigation, route }: TabPageProps<'Search'>): React
           <View style={styles.header}>
             <Wordmark />
             <Text role="heading" variant="display">
-              What are you in the mood for?
+              What are you in the mood&nbsp;for?
             </Text>
           </View>
         }

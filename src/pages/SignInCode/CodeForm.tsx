@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { convertToApiError } from '@/services/api/errors';
 import { signIn } from '@/store/authentication';
 import { spacing } from '@/styles/tokens';
 import { CODE_LENGTH, extractCode } from '@/utils/signIn';
 
 import { CodeInput } from './CodeInput';
-import { ResendLink } from './ResendLink';
+import { ResendAction } from './ResendAction';
 
 type Props = { email: string; onSignedIn: () => void };
 
@@ -18,15 +19,23 @@ export function CodeForm({ email, onSignedIn }: Props): ReactElement {
   const { control, reset } = useForm({ defaultValues: { code: '' } });
   const { field } = useController({ control, name: 'code' });
   const { isRunning, error, runAction, clearError } = useAsyncAction();
+  const needsNewCode = error?.code === 'code_expired' || error?.code === 'code_locked';
 
   function submitCode(code: string): void {
-    void runAction(() => signIn(email, code).then(onSignedIn));
+    void runAction(async () => {
+      try {
+        await signIn(email, code);
+        onSignedIn();
+      } catch (cause) {
+        // Editing a complete code would submit it, and use an attempt, on every keystroke.
+        if (convertToApiError(cause).code === 'wrong_code') reset();
+        throw cause;
+      }
+    });
   }
 
   function handleChange(text: string): void {
-    // Input after a complete code starts a new one, so a rejected code needs no erasing.
-    const isAppended = field.value.length === CODE_LENGTH && text.startsWith(field.value);
-    const code = extractCode(isAppended ? text.slice(CODE_LENGTH) : text);
+    const code = extractCode(text);
     field.onChange(code);
     clearError();
     if (code.length === CODE_LENGTH) submitCode(code);
@@ -41,13 +50,15 @@ export function CodeForm({ email, onSignedIn }: Props): ReactElement {
     <View style={styles.form}>
       <CodeInput value={field.value} isInvalid={error !== null} onChangeText={handleChange} />
       <ErrorNotice message={error?.message} />
-      <Button
-        label={isRunning ? 'Signing in…' : 'Sign in'}
-        isDisabled={field.value.length < CODE_LENGTH || error?.code === 'code_locked'}
-        isLoading={isRunning}
-        onPress={() => submitCode(field.value)}
-      />
-      <ResendLink email={email} onResent={handleResent} />
+      {!needsNewCode && (
+        <Button
+          label={isRunning ? 'Signing in…' : 'Sign in'}
+          isDisabled={field.value.length < CODE_LENGTH}
+          isLoading={isRunning}
+          onPress={() => submitCode(field.value)}
+        />
+      )}
+      <ResendAction email={email} isPrimary={needsNewCode} onResent={handleResent} />
     </View>
   );
 }

@@ -34,9 +34,10 @@ export function CodeInput({ value, isInvalid, onChangeText }: Props): ReactEleme
         onBlur={() => setIsFocused(false)}
         autoFocus
         inputMode="numeric"
-        autoComplete="one-time-code"
+        autoComplete="email-otp"
+        textContentType="oneTimeCode"
         keyboardAppearance="dark"
-        caretHidden
+
         selectionColor={colors.transparent}
         style={[StyleSheet.absoluteFill, styles.input]}
       />

@@ -38,13 +38,20 @@ test.each(['wrong_code', 'code_expired', 'code_locked'] as const)(
   },
 );
 
-test('typing after a rejected code starts a new one', async () => {
-  api.routes['POST /auth/verify'].mockRejectedValue(buildHttpError('wrong_code'));
+test('an expired code offers only a new code', async () => {
+  api.routes['POST /auth/verify'].mockRejectedValue(buildHttpError('code_expired'));
+
   await typeText(FIELD_LABEL, '481203');
 
-  await typeText(FIELD_LABEL, '4812037');
+  expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
+});
 
-  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('7');
+test('a wrong code is cleared for the next attempt', async () => {
+  api.routes['POST /auth/verify'].mockRejectedValue(buildHttpError('wrong_code'));
+
+  await typeText(FIELD_LABEL, '481203');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('');
 });
 
 test('Resend is disabled during the countdown', async () => {

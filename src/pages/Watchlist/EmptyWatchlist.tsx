@@ -5,6 +5,8 @@ import { Button } from '@/components/Button';
 import { EmptyState, type EmptyStateContent } from '@/components/EmptyState';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { selectSessionStatus, useSessionStore } from '@/store/session';
+import { requestSync } from '@/store/sync';
+import { useWatchlistStore } from '@/store/watchlist';
 import { spacing } from '@/styles/tokens';
 
 import type { Filter } from './filters';
@@ -24,26 +26,43 @@ const CONTENT_BY_FILTER: Record<Filter, EmptyStateContent> = {
   watched: {
     icon: 'checkmark-circle-outline',
     title: 'Nothing watched yet',
-    message: "Swipe a film once you've seen it, and we won't recommend it again.",
+    message: "Check off the films you've seen, and we won't recommend them again.",
   },
 };
 
 /** The approximate height of the header, the empty state and the tab bar together. */
 const OCCUPIED_HEIGHT = 680;
 
-type Props = { filter: Filter; onFindFilm: () => void };
+type Props = { filter: Filter; onFindFilm: () => void; onShowAll: () => void };
 
-export function EmptyWatchlist({ filter, onFindFilm }: Props): ReactElement {
+export function EmptyWatchlist({ filter, onFindFilm, onShowAll }: Props): ReactElement {
   const isSignedIn = useSessionStore(selectSessionStatus) === 'signed_in';
+  const isAwaitingFirstPull = useWatchlistStore(
+    state => isSignedIn && state.checkpoint.pulledAt === null,
+  );
   const syncStatus = useSyncStatus();
   const spareHeight = Math.max(0, useWindowDimensions().height - OCCUPIED_HEIGHT);
 
-  if (isSignedIn && syncStatus.kind === 'first_sync') return <SkeletonRows />;
+  if (isAwaitingFirstPull && syncStatus.kind === 'syncing') return <SkeletonRows />;
   return (
     <View style={[styles.container, { paddingTop: spareHeight / 2 }]}>
-      <EmptyState {...CONTENT_BY_FILTER[filter]}>
-        {filter !== 'watched' && <Button label="Find a film" onPress={onFindFilm} />}
-      </EmptyState>
+      {isAwaitingFirstPull ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="Couldn't load your watchlist"
+          message="Your saved films are safe in your account."
+        >
+          <Button label="Retry" onPress={requestSync} />
+        </EmptyState>
+      ) : (
+        <EmptyState {...CONTENT_BY_FILTER[filter]}>
+          {filter === 'watched' ? (
+            <Button label="See all films" onPress={onShowAll} />
+          ) : (
+            <Button label="Find a film" onPress={onFindFilm} />
+          )}
+        </EmptyState>
+      )}
     </View>
   );
 }

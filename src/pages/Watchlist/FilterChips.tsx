@@ -47,7 +47,7 @@ export function FilterChips({ itemsByFilter, selected, onSelect }: Props): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { borderRadius: radii.control, backgroundColor: colors.surfaceRaised },
+  chip: { minWidth: 64, borderRadius: radii.control, backgroundColor: colors.surfaceRaised },
   selectedChip: { backgroundColor: colors.accent },
   label: {
     ...typography.label,
@@ -55,5 +55,7 @@ const styles = StyleSheet.create({
     marginLeft: spacing.md,
     marginRight: spacing.md,
     color: colors.text,
+    flexGrow: 1,
+    textAlign: 'center',
   },
 });

@@ -146,6 +146,14 @@ describe('when signed in', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading your watchlist' })).toBeOnTheScreen();
   });
 
+  test('a failed first sync is not shown as an empty watchlist', async () => {
+    api.routes['GET /watchlist'].mockRejectedValue(buildHttpError('service_unavailable'));
+
+    await launchWithItems();
+
+    expect(screen.getByText("Couldn't load your watchlist")).toBeOnTheScreen();
+  });
+
   test('a change is pushed at once', async () => {
     await launchWithItems(buildWatchlistItem(1));
 

@@ -29,9 +29,10 @@ export function WatchlistPage({ navigation }: TabPageProps<'Watchlist'>): ReactE
   const sessionStatus = useSessionStore(selectSessionStatus);
   const items = useWatchlistStore(state => state.items);
   const itemsByFilter = useMemo(() => groupByFilter(items.values()), [items]);
-  const [selectedFilter, setSelectedFilter] = useState<Filter>('all');
+  const [filter, setFilter] = useState<Filter>('all');
   const hasItems = itemsByFilter.all.length > 0;
-  const filter = hasItems ? selectedFilter : 'all';
+  // An empty list shows no filters, so a selection must not outlast the items.
+  if (!hasItems && filter !== 'all') setFilter('all');
 
   useScrollToTop(list);
   useFocusEffect(useCallback(() => void requestSync(), []));
@@ -59,7 +60,7 @@ export function WatchlistPage({ navigation }: TabPageProps<'Watchlist'>): ReactE
         />
       )}
       {hasItems && (
-        <FilterChips itemsByFilter={itemsByFilter} selected={filter} onSelect={setSelectedFilter} />
+        <FilterChips itemsByFilter={itemsByFilter} selected={filter} onSelect={setFilter} />
       )}
     </View>
   );
@@ -79,7 +80,11 @@ export function WatchlistPage({ navigation }: TabPageProps<'Watchlist'>): ReactE
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyWatchlist filter={filter} onFindFilm={() => navigation.navigate('Search')} />
+          <EmptyWatchlist
+            filter={filter}
+            onFindFilm={() => navigation.navigate('Search')}
+            onShowAll={() => setFilter('all')}
+          />
         }
         ListFooterComponent={itemsByFilter[filter].length > 0 ? gestureHint : null}
         refreshControl={refreshControl}

@@ -52,7 +52,9 @@ export const WatchlistRow = memo(function WatchlistRow({ item, onOpen }: Props):
         >
           <Poster path={poster_path} width={sizes.rowPosterWidth} />
           <View style={styles.facts}>
-            <Text variant="rowTitle">{title}</Text>
+            <Text variant="rowTitle" numberOfLines={3}>
+              {title}
+            </Text>
             <Text variant="caption" color="textMuted">
               {year} · {director}
             </Text>

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 
 /** A change to a schema in `schemas.ts` needs a new version and a migration in `parseRecord`. */
 const FORMAT_VERSION = 1;
+/** On phones, the time of one multiGet is quadratic in its key count. */
+const READ_BATCH_SIZE = 250;
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -41,7 +43,10 @@ export function openCollection<Data>(
   return {
     async loadRecords() {
       const keys = (await storage.getAllKeys()).filter(key => key.startsWith(`${name}/`));
-      const entries = await storage.multiGet(keys);
+      const entries = [];
+      for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+        entries.push(...(await storage.multiGet(keys.slice(index, index + READ_BATCH_SIZE))));
+      }
       return entries.map(([key, text]) => parseRecord(key, text)).filter(record => record !== null);
     },
 

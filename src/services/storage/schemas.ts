@@ -105,7 +105,7 @@ export const WATCHLIST_ITEMS: CollectionDefinition<WatchlistItem> = {
   getId: record => record.film_id,
 };
 
-/** Pending items of an account whose session expired before another account signed in. */
+/** Unsynced items of an account whose session expired before another account signed in. */
 export const SUSPENDED_ITEMS: CollectionDefinition<{ userId: string; item: WatchlistItem }> = {
   name: 'watchlist-suspended',
   schema: v.object({ userId: v.string(), item: watchlistItem }),

@@ -13,8 +13,8 @@ export async function saveFilm(
   film: FilmSnapshot,
   status: WatchStatus,
 ): Promise<void> {
-  const current = replica.getItem(film.film_id);
-  if (!current || current.deleted) {
+  const current = replica.getSavedItem(film.film_id);
+  if (!current) {
     const added_at = new Date(replica.getTimeMs()).toISOString();
     await writeVersion(replica, { ...film, status, added_at, deleted: false });
   } else if (current.status !== status) {
@@ -23,8 +23,8 @@ export async function saveFilm(
 }
 
 export async function removeItem(replica: WatchlistReplica, filmId: number): Promise<void> {
-  const current = replica.getItem(filmId);
-  if (!current || current.deleted) return;
+  const current = replica.getSavedItem(filmId);
+  if (!current) return;
   if (current.sync_state === 'local') {
     await replica.purgeItems([current]);
   } else {
@@ -32,9 +32,9 @@ export async function removeItem(replica: WatchlistReplica, filmId: number): Pro
   }
 }
 
-/** Saves a removed `item` again, with the `added_at` that determines its position. */
+/** Saves a removed `item` with its original `added_at`, unless the film was saved again since. */
 export async function restoreItem(replica: WatchlistReplica, item: WatchlistItem): Promise<void> {
-  await writeVersion(replica, item);
+  if (!replica.getSavedItem(item.film_id)) await writeVersion(replica, item);
 }
 
 async function writeVersion(replica: WatchlistReplica, content: ItemContent): Promise<void> {

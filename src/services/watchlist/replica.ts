@@ -51,6 +51,11 @@ export class WatchlistReplica {
     return this.store.getState().items.get(filmId);
   }
 
+  getSavedItem(filmId: number): WatchlistItem | undefined {
+    const item = this.getItem(filmId);
+    return item?.deleted ? undefined : item;
+  }
+
   findItems(predicate: (item: WatchlistItem) => boolean): WatchlistItem[] {
     return [...this.store.getState().items.values()].filter(predicate);
   }
@@ -77,22 +82,24 @@ export class WatchlistReplica {
     await this.checkpointCollection.saveRecords([checkpoint]);
   }
 
-  /** Removes the account's items. `local` items belong to no account, so they stay. */
+  /** Removes the attached account's items. A guest's watchlist is left unchanged. */
   async detachAccount(): Promise<void> {
-    await this.purgeItems(this.findItems(item => item.sync_state !== 'local'));
+    if (this.checkpoint.userId === null) return;
+    await this.purgeItems(this.findItems(() => true));
     await this.updateCheckpoint(GUEST_CHECKPOINT);
   }
 
-  /** Binds the replica to `userId`. Another account's pending items wait for its next sign-in. */
+  /** Detaches the account, and keeps its unsynced items for its next sign-in on this device. */
+  async suspendAccount(): Promise<void> {
+    const { userId } = this.checkpoint;
+    if (userId === null) return;
+    const unsyncedItems = this.findItems(item => item.sync_state !== 'synced');
+    await this.suspendedCollection.saveRecords(unsyncedItems.map(item => ({ userId, item })));
+    await this.detachAccount();
+  }
+
   async attachAccount(userId: string): Promise<void> {
-    const previousUserId = this.checkpoint.userId;
-    if (previousUserId !== null && previousUserId !== userId) {
-      const pendingItems = this.findItems(item => item.sync_state === 'pending');
-      await this.suspendedCollection.saveRecords(
-        pendingItems.map(item => ({ userId: previousUserId, item })),
-      );
-      await this.detachAccount();
-    }
+    if (this.checkpoint.userId !== userId) await this.suspendAccount();
     await this.updateCheckpoint({ userId });
 
     const suspendedRecords = await this.suspendedCollection.loadRecords();

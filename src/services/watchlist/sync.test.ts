@@ -77,6 +77,16 @@ describe('conflicts', () => {
     expect(tablet.items).toMatchObject([expectedFields]);
   });
 
+  test('undo does not overwrite a film that was saved again', async () => {
+    const [removedItem] = phone.items;
+    await phone.removeFilm(1);
+    await phone.saveFilm(1, 'watched');
+
+    await restoreItem(phone.replica, removedItem);
+
+    expect(phone.statuses).toEqual({ 1: 'watched' });
+  });
+
   test('saving a saved film changes nothing', async () => {
     const expectedItems = phone.items;
 
@@ -189,6 +199,17 @@ describe('sign-in', () => {
     await phone.runSync(otherServer);
 
     expect([otherServer.items, phone.items]).toEqual([[], []]);
+  });
+
+  test('a film saved before the first pull does not reach the next account', async () => {
+    const device = new SyncDevice(server);
+    await device.replica.attachAccount('user-2');
+    await device.saveFilm(2);
+
+    await device.replica.attachAccount('user-1');
+    await device.runSync();
+
+    expect(getStatuses(server.items)).toEqual({ 1: 'to_watch' });
   });
 
   test('pending changes are pushed when their account signs in again', async () => {

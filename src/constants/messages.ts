@@ -1,0 +1,1 @@
+export const OFFLINE_SEARCH_MESSAGE = "You're offline. Searching needs a connection.";

@@ -1,8 +1,0 @@
-import { useEffect, useEffectEvent } from 'react';
-
-import { subscribeToReconnect } from '@/store/network';
-
-export function useOnReconnect(listener: () => void): void {
-  const handleReconnect = useEffectEvent(listener);
-  useEffect(() => subscribeToReconnect(() => handleReconnect()), []);
-}
