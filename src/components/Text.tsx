@@ -3,12 +3,7 @@ import type { TextProps } from 'react-native';
 import { customText } from 'react-native-paper';
 
 import { colors, type ColorName } from '@/styles/tokens';
-import {
-  COMPACT_MAX_FONT_SCALE,
-  MAX_FONT_SCALE,
-  typography,
-  type TextVariant,
-} from '@/styles/typography';
+import { getMaxFontScale, type TextVariant } from '@/styles/typography';
 
 const PaperText = customText<TextVariant>();
 
@@ -24,11 +19,10 @@ export function Text({
   style,
   ...textProps
 }: Props): ReactElement {
-  const isLarge = typography[variant].fontSize >= typography.title.fontSize;
   return (
     <PaperText
       variant={variant}
-      maxFontSizeMultiplier={isLarge ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[{ color: colors[color], writingDirection: 'auto' }, style]}
       {...textProps}
     />

@@ -2,7 +2,7 @@ import { useState, type ComponentProps, type ReactElement, type ReactNode } from
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
-import { MAX_FONT_SCALE, typography } from '@/styles/typography';
+import { getMaxFontScale, typography } from '@/styles/typography';
 
 import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
@@ -44,7 +44,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={getMaxFontScale('input')}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, style]}

@@ -52,6 +52,15 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** The font scale limit of headings and of text in a bar or control of fixed size. */
+/** The font scale limit of text in a bar or control of fixed size. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
-export const MAX_FONT_SCALE = 2;
+
+const MAX_SCALED_FONT_SIZE = 32;
+
+/** Body text can double. Larger styles grow less, so that their words still fit on a line. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.max(
+    COMPACT_MAX_FONT_SCALE,
+    Math.min(2, MAX_SCALED_FONT_SIZE / typography[variant].fontSize),
+  );
+}

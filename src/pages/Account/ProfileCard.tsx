@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { colors, spacing } from '@/styles/tokens';
 
@@ -11,14 +12,21 @@ import { UsageMeter } from './UsageMeter';
 
 export function ProfileCard({ email }: { email: string }): ReactElement {
   const { kind, icon, message } = useSyncStatus();
+  const { hasLargeText } = useLayoutConstraints();
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <View aria-hidden style={styles.avatar}>
-          <Text variant="title">{email.charAt(0).toUpperCase()}</Text>
-        </View>
+        {!hasLargeText && (
+          <View aria-hidden style={styles.avatar}>
+            <Text variant="title">{email.charAt(0).toUpperCase()}</Text>
+          </View>
+        )}
         <View style={styles.texts}>
-          <Text variant="button" numberOfLines={1} ellipsizeMode="middle">
+          <Text
+            variant="button"
+            numberOfLines={hasLargeText ? undefined : 1}
+            ellipsizeMode="middle"
+          >
             {email}
           </Text>
           <Notice

@@ -4,7 +4,7 @@ import { Chip } from 'react-native-paper';
 
 import { Text } from '@/components/Text';
 import { colors, radii, spacing } from '@/styles/tokens';
-import { MAX_FONT_SCALE, typography } from '@/styles/typography';
+import { getMaxFontScale, typography } from '@/styles/typography';
 import type { WatchlistItem } from '@/types/watchlist';
 import { formatCount, formatNumber } from '@/utils/format';
 
@@ -29,7 +29,7 @@ export function FilterChips({ itemsByFilter, selected, onSelect }: Props): React
             selected={isSelected}
             showSelectedCheck={false}
             onPress={() => onSelect(filter)}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={getMaxFontScale('label')}
             style={[styles.chip, isSelected && styles.selectedChip]}
             textStyle={styles.label}
           >
