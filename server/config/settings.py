@@ -5,6 +5,7 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
+from botocore.config import Config
 from corsheaders.defaults import default_headers
 
 # Makes Django's generic classes subscriptable at run time.
@@ -74,8 +75,8 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 # Redis, Channels and Celery
 
 REDIS_URL: str = env.str("REDIS_URL")
-# socket_timeout exceeds the longest blocking read, which is the BLPOP of a waiting search.
-# Each waiting search holds one connection, so the default max_connections of 100 is too low.
+# socket_timeout exceeds the longest blocking read, which is the 4 s of a waiting search.
+# A pool raises an error beyond max_connections, and a burst of sockets can exceed the default 100.
 REDIS_CONNECTION_OPTIONS = {
     "socket_connect_timeout": 2,
     "socket_timeout": 10,
@@ -119,6 +120,7 @@ MEDIA_ROOT: str = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 AWS_STORAGE_BUCKET_NAME: str | None = env.str("AWS_STORAGE_BUCKET_NAME", default=None)
 AWS_S3_ENDPOINT_URL: str | None = env.str("AWS_S3_ENDPOINT_URL", default=None)
 AWS_S3_REGION_NAME: str | None = env.str("AWS_S3_REGION_NAME", default=None)
+AWS_S3_CLIENT_CONFIG = Config(connect_timeout=2, read_timeout=5, retries={"max_attempts": 1})
 STORAGES = {
     "default": {
         "BACKEND": "storages.backends.s3.S3Storage"

@@ -85,8 +85,11 @@ def _serve_stale_listing(listing: FilmListing | None, error: FilmDatabaseError) 
 
 
 def _get_cached_listing(film_id: int, region: str) -> FilmListing | None:
+    availabilities = Availability.objects.select_related("film")
+    if availability := availabilities.filter(film_id=film_id, region=region).first():
+        return FilmListing(availability.film, availability)
     film = Film.objects.filter(film_id=film_id).first()
-    return FilmListing(film, film.availabilities.filter(region=region).first()) if film else None
+    return FilmListing(film, None) if film else None
 
 
 def _store_listing(details: FilmDetails, region: str) -> FilmListing | None:

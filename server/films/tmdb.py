@@ -13,6 +13,7 @@ from pydantic import BaseModel, ValidationError
 from tenacity import (
     RetryError,
     retry,
+    retry_if_exception_type,
     retry_if_result,
     stop_after_attempt,
     wait_exponential,
@@ -109,13 +110,17 @@ async def _send_request(
         async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
             return await _send_with_backoff(http_client, path, parameters)
     except RetryError:
-        raise FilmDatabaseError(f"TMDB returned status 429 {MAX_ATTEMPT_COUNT} times.") from None
+        raise FilmDatabaseError(
+            f"TMDB returned status 429 or disconnected {MAX_ATTEMPT_COUNT} times."
+        ) from None
     except (httpx.HTTPError, TimeoutError) as error:
         raise FilmDatabaseError(f"A TMDB request raised {type(error).__name__}.") from None
 
 
 @retry(
-    retry=retry_if_result(lambda response: response.status_code == HTTPStatus.TOO_MANY_REQUESTS),
+    retry=retry_if_result(lambda response: response.status_code == HTTPStatus.TOO_MANY_REQUESTS)
+    # The server can close an idle connection at the moment that it is reused.
+    | retry_if_exception_type((httpx.ReadError, httpx.RemoteProtocolError)),
     wait=wait_exponential(multiplier=0.4) + wait_random(max=0.3),
     stop=stop_after_attempt(MAX_ATTEMPT_COUNT),
 )

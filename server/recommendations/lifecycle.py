@@ -12,6 +12,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from accounts.services import lock_user
 from core.errors import ErrorCode
 from recommendations.callers import Caller
 from recommendations.models import SEARCH_TIMEOUT, Search
@@ -34,6 +35,8 @@ def get_or_create_search(
     caller: Caller, address_hash: str, parameters: SearchParameters
 ) -> tuple[Search, bool]:
     """Return the search and whether it was created. Only a created search is counted."""
+    if caller.user:
+        lock_user(caller.user.id)
     search, is_created = Search.objects.get_or_create(
         subject=caller.subject,
         request_id=parameters.request_id,
@@ -47,6 +50,8 @@ def get_or_create_search(
 
 @transaction.atomic
 def complete_search(search: Search, items: Sequence[SearchItem]) -> None:
+    if search.user_id:
+        lock_user(search.user_id)
     if get_pending_searches().filter(id=search.id).update(status=Search.Status.DONE):
         save_items(search, items)
 

@@ -3,13 +3,13 @@
 PostgreSQL holds the outcome of a search, so a Redis failure here only delays the result.
 """
 
+import asyncio
 import json
 import time
 from contextlib import suppress
 from functools import cache
 from uuid import UUID
 
-from asgiref.sync import sync_to_async
 from django.conf import settings
 from redis import Redis, RedisError
 
@@ -33,7 +33,9 @@ async def publish_progress(search: Search, items: list[SearchItem]) -> None:
     group_name = get_progress_group_name(search.subject, search.request_id)
     message = {"items": [_item_serializer.to_representation(item) for item in items]}
     with suppress(RedisError):
-        await sync_to_async(_get_redis().set)(group_name, json.dumps(message), ex=SEARCH_TIMEOUT)
+        await asyncio.to_thread(
+            _get_redis().set, group_name, json.dumps(message), ex=SEARCH_TIMEOUT
+        )
     await publish_message(group_name, message)
 
 
@@ -54,8 +56,10 @@ def wait_for_completion(search: Search, timeout_seconds: float) -> None:
     """Block until `notify_completion` was called for `search`, or for `timeout_seconds`."""
     key = _get_completion_key(search)
     try:
-        # Moving the element to its own list leaves it there, so every waiting request wakes up.
-        _get_redis().brpoplpush(key, key, timeout_seconds)
+        # The shared pool never shrinks, so it would keep a connection per wait after a peak.
+        with _create_redis() as redis:
+            # Moving the element to its own list leaves it there, so every waiter wakes up.
+            redis.brpoplpush(key, key, timeout_seconds)
     except RedisError:
         time.sleep(min(timeout_seconds, RECONNECT_DELAY_SECONDS))
 
@@ -64,6 +68,8 @@ def _get_completion_key(search: Search) -> str:
     return f"search-completion.{search.id}"
 
 
-@cache
-def _get_redis() -> Redis:
+def _create_redis() -> Redis:
     return Redis.from_url(settings.REDIS_URL, **settings.REDIS_CONNECTION_OPTIONS)
+
+
+_get_redis = cache(_create_redis)

@@ -1,24 +1,19 @@
-import gc
 import logging
 import traceback
 from functools import partial
 
-from asgiref.sync import async_to_sync
 from celery import shared_task
-from celery.signals import worker_init
-from channels.db import database_sync_to_async
 from django.db import OperationalError, connection
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
 
 from core.errors import ApiError, ErrorCode
-from films.tmdb import open_film_database
 from recommendations import history, lifecycle, usage
-from recommendations.chat_completions import open_language_model
 from recommendations.exclusions import load_exclusions
 from recommendations.models import SEARCH_TIMEOUT, Search
 from recommendations.notifications import notify_completion, publish_progress
 from recommendations.pipeline import Pipeline
 from recommendations.results import SearchItem
+from recommendations.runtime import worker_runtime
 from recommendations.verifier import Verifier
 
 logger = logging.getLogger(__name__)
@@ -35,21 +30,13 @@ retry_on_database_outage = retry(
 )
 
 
-@worker_init.connect
-def prepare_worker(**_kwargs: object) -> None:
-    """Load the clients' lazy imports and SSL contexts before the first search needs them."""
-    async_to_sync(_initialize_clients)()
-    # A full garbage collection would otherwise pause all searches to scan the imported modules.
-    gc.freeze()
-
-
 @shared_task
 def process_search(search_id: str, excluded_film_ids: list[int]) -> None:
     search = _load_pending_search(search_id)
     if search is None:
         return
     try:
-        items = async_to_sync(_find_items)(search, excluded_film_ids)
+        items = _find_items(search, excluded_film_ids)
         retry_on_database_outage(lifecycle.complete_search)(search, items)
     except Exception as error:  # noqa: BLE001 - no failure may leave the search pending
         retry_on_database_outage(lifecycle.fail_search)(search, _classify_failure(error))
@@ -69,23 +56,22 @@ def delete_expired_search_data() -> None:
     usage.delete_past_counters()
 
 
-async def _initialize_clients() -> None:
-    async with open_language_model(), open_film_database():
-        pass
-
-
 @retry_on_database_outage
 def _load_pending_search(search_id: str) -> Search | None:
     return lifecycle.get_pending_searches().filter(id=search_id).first()
 
 
-async def _find_items(search: Search, excluded_film_ids: list[int]) -> list[SearchItem]:
-    exclusions = await database_sync_to_async(load_exclusions)(search, excluded_film_ids)
-    async with open_language_model() as model, open_film_database() as database:
-        verifier = Verifier(database, search.region, exclusions.film_ids)
-        on_progress = partial(publish_progress, search)
-        pipeline = Pipeline(model, verifier, search.prompt, exclusions.mentions, on_progress)
-        return await pipeline.find_items(search.get_remaining_seconds() - STORAGE_MARGIN_SECONDS)
+def _find_items(search: Search, excluded_film_ids: list[int]) -> list[SearchItem]:
+    exclusions = load_exclusions(search, excluded_film_ids)
+    # Returns the connection to the pool for the duration of the model calls.
+    connection.close()
+    verifier = Verifier(worker_runtime.database, search.region, exclusions.film_ids)
+    on_progress = partial(publish_progress, search)
+    pipeline = Pipeline(
+        worker_runtime.model, verifier, search.prompt, exclusions.mentions, on_progress
+    )
+    timeout_seconds = search.get_remaining_seconds() - STORAGE_MARGIN_SECONDS
+    return worker_runtime.portal.call(pipeline.find_items, timeout_seconds)
 
 
 def _classify_failure(error: Exception) -> ErrorCode:

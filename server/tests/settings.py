@@ -2,9 +2,12 @@
 
 import os
 
-os.environ.setdefault("DATABASE_URL", "postgres://localhost/triple_bill")
-os.environ.setdefault("REDIS_URL", "redis://localhost")
+from dev.stack.environment import read_configuration
+
+_configuration = read_configuration()
 os.environ.update(
+    DATABASE_URL=_configuration["DATABASE_URL"],
+    REDIS_URL=_configuration["REDIS_URL"],
     SECRET_KEY="test-secret-key-" * 4,
     ALLOWED_HOSTS="testserver,localhost,127.0.0.1",
     EMAIL_URL="memorymail://",
@@ -16,7 +19,7 @@ os.environ.update(
     TMDB_IMAGE_BASE_URL="http://tmdb.invalid/images",
 )
 
-from config.settings import *  # noqa: F403
+from config.settings import *  # noqa: E402, F403
 
 SECURE_SSL_REDIRECT = False
 CELERY_BROKER_URL = "memory://"

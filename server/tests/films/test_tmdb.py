@@ -1,5 +1,6 @@
 import asyncio
 import traceback
+from unittest.mock import AsyncMock
 
 import httpx
 import pytest
@@ -85,6 +86,13 @@ async def test_rate_limited_request_succeeds_after_growing_delays(tmdb_client, t
     first_delay, second_delay = tmdb_server.backoff_delays
     assert film.title == "Tokyo Story"
     assert 0 < first_delay < second_delay
+
+
+async def test_request_on_a_closed_connection_is_repeated(tmdb_client, tmdb_server):
+    outcomes = [httpx.RemoteProtocolError("closed"), httpx.Response(200, json=build_movie_body())]
+    tmdb_server.handlers_by_path["/3/movie/1"] = AsyncMock(side_effect=outcomes)
+
+    assert (await tmdb_client.fetch_film(1)).title == "Tokyo Story"
 
 
 async def test_persistent_rate_limit_is_an_outage(tmdb_client, tmdb_server):

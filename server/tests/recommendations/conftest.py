@@ -4,7 +4,7 @@ from contextlib import nullcontext
 import pytest
 from django.db import connection
 
-from recommendations import model_call, pipeline, tasks
+from recommendations import model_call, pipeline, runtime, tasks
 from tests.films.fakes import InMemoryFilmDatabase
 from tests.recommendations.fakes import IKIRU, STILL_WALKING, TOKYO_STORY, YI_YI, ScriptedModel
 
@@ -31,14 +31,16 @@ def worker(transactional_db, monkeypatch, model, film_database):  # noqa: ARG001
         tasks.process_search(*arguments)
         connection.close()
 
-    monkeypatch.setattr(tasks, "open_language_model", lambda: nullcontext(model))
-    monkeypatch.setattr(tasks, "open_film_database", lambda: nullcontext(film_database))
+    monkeypatch.setattr(runtime, "open_language_model", lambda: nullcontext(model))
+    monkeypatch.setattr(runtime, "open_film_database", lambda: nullcontext(film_database))
     monkeypatch.setattr(pipeline, "RETRY_DELAY_SECONDS", 0)
+    runtime.worker_runtime.open_resources()
     with ThreadPoolExecutor() as executor:
         monkeypatch.setattr(
             tasks.process_search, "delay", lambda *arguments: executor.submit(run_task, *arguments)
         )
         yield
+    runtime.worker_runtime.close_resources()
 
 
 @pytest.fixture

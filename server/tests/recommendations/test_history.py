@@ -8,7 +8,7 @@ from recommendations.history import trim_history
 from recommendations.models import Search, UsageCounter
 from recommendations.tasks import process_search
 from tests.accounts.factories import UserFactory
-from tests.recommendations.client import get_error
+from tests.core.responses import read_error
 from tests.recommendations.factories import SearchFactory, UsageCounterFactory
 
 pytestmark = pytest.mark.django_db
@@ -63,7 +63,7 @@ def test_history_omits_the_searches_of_other_callers(user_client):
 
 
 def test_guest_has_no_history_route(guest_client):
-    assert get_error(guest_client.get("/searches")) == (401, "not_authenticated")
+    assert read_error(guest_client.get("/searches")) == (401, "not_authenticated")
 
 
 def test_history_query_count_is_constant(user, user_client, django_assert_max_num_queries):

@@ -1,13 +1,15 @@
 import uuid
 
 import pytest
+from channels.db import database_sync_to_async
 
+from accounts.services import delete_account
 from films.database import Offers
 from tests.accounts.clients import create_client
 from tests.core.concurrency import run_concurrently
+from tests.core.responses import read_error
 from tests.recommendations.client import (
     PROMPT,
-    get_error,
     get_search_count,
     get_titles,
     post_search,
@@ -62,7 +64,7 @@ def test_prompt_is_trimmed(guest_client):
 
 @pytest.mark.parametrize("prompt", ["ab", "?!...", "a" * 301, None, 1234, ["drama"]])
 def test_invalid_prompt_is_rejected(guest_client, prompt):
-    assert get_error(post_search(guest_client, prompt=prompt)) == (400, "invalid_prompt")
+    assert read_error(post_search(guest_client, prompt=prompt)) == (400, "invalid_prompt")
 
 
 def test_more_than_10000_exclusions_are_rejected(guest_client):
@@ -74,7 +76,7 @@ def test_more_than_10000_exclusions_are_rejected(guest_client):
 def test_guest_without_a_device_id_is_rejected(client):
     response = client.post("/search", {"prompt": PROMPT, "region": "US"}, "application/json")
 
-    assert get_error(response) == (400, "invalid_request")
+    assert read_error(response) == (400, "invalid_request")
 
 
 def test_repeated_id_returns_the_same_search(guest_client, model):
@@ -106,3 +108,9 @@ def test_device_id_equal_to_a_user_id_does_not_reach_that_account(client, user, 
     usage = client.get("/usage", headers={"X-Device-Id": str(user.id)}).json()
 
     assert usage["search_count"] == 0
+
+
+def test_account_deletion_ends_its_running_search(user, user_client, model):
+    model.replies = [[database_sync_to_async(lambda: delete_account(user.id)), FULL_REPLY]]
+
+    assert read_error(post_search(user_client)) == (404, "not_found")

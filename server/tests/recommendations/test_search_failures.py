@@ -8,9 +8,9 @@ from films.database import FilmDatabaseError
 from recommendations import models, tasks
 from recommendations.language_model import LanguageModelError, RefusalError
 from recommendations.models import Recommendation, Search
+from tests.core.responses import read_error
 from tests.recommendations.client import (
     PROMPT,
-    get_error,
     get_search_count,
     get_titles,
     post_search,
@@ -47,19 +47,19 @@ def test_failed_call_is_retried(guest_client, model, failure):
 def test_second_failure_ends_the_search(guest_client, model, failure, expected_error):
     model.replies = [failure, failure, FULL_REPLY]
 
-    assert get_error(post_search(guest_client)) == expected_error
+    assert read_error(post_search(guest_client)) == expected_error
 
 
 def test_rounds_share_one_retry(guest_client, model):
     model.replies = [MODEL_ERROR, build_reply(INVENTED_FILM), MODEL_ERROR, FULL_REPLY]
 
-    assert get_error(post_search(guest_client)) == (503, "model_unavailable")
+    assert read_error(post_search(guest_client)) == (503, "model_unavailable")
 
 
 def test_refusal_has_no_matches_without_a_retry(guest_client, model):
     model.replies = [RefusalError(), FULL_REPLY]
 
-    assert get_error(post_search(guest_client)) == (422, "no_matches")
+    assert read_error(post_search(guest_client)) == (422, "no_matches")
 
 
 @pytest.mark.parametrize("failure", [STALL, MODEL_ERROR, RefusalError()])
@@ -72,7 +72,7 @@ def test_verified_film_survives_a_later_failure(guest_client, model, failure):
 def test_film_database_outage_is_not_reported_as_no_matches(guest_client, film_database):
     film_database.error = FilmDatabaseError()
 
-    assert get_error(post_search(guest_client)) == (503, "model_unavailable")
+    assert read_error(post_search(guest_client)) == (503, "model_unavailable")
 
 
 def test_film_database_outage_costs_no_substitute_round(guest_client, model, film_database):
@@ -129,7 +129,7 @@ def test_unexpected_error_is_logged_without_the_prompt(guest_client, model, capl
 def test_search_is_refunded_when_the_broker_is_down(guest_client, monkeypatch):
     monkeypatch.setattr(tasks.process_search, "delay", Mock(side_effect=BrokerError))
 
-    assert get_error(post_search(guest_client)) == (503, "model_unavailable")
+    assert read_error(post_search(guest_client)) == (503, "model_unavailable")
     assert get_search_count(guest_client) == 0
 
 
@@ -137,4 +137,4 @@ def test_search_that_no_worker_takes_times_out(guest_client, monkeypatch):
     monkeypatch.setattr(tasks.process_search, "delay", Mock())
     monkeypatch.setattr(models, "SEARCH_TIMEOUT", timedelta(seconds=0.1))
 
-    assert get_error(post_search(guest_client)) == (504, "timeout")
+    assert read_error(post_search(guest_client)) == (504, "timeout")

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.recommendations.client import get_error, get_titles, post_search
+from tests.core.responses import read_error
+from tests.recommendations.client import get_titles, post_search
 from tests.recommendations.fakes import (
     FULL_REPLY,
     IKIRU,
@@ -79,4 +80,4 @@ def test_surplus_items_are_ignored(guest_client, model):
 def test_search_without_a_verified_film_has_no_matches(guest_client, model, reply):
     model.replies = [reply]
 
-    assert get_error(post_search(guest_client)) == (422, "no_matches")
+    assert read_error(post_search(guest_client)) == (422, "no_matches")

@@ -7,7 +7,8 @@ from recommendations.language_model import LanguageModelError
 from recommendations.models import UsageCounter
 from tests.accounts.clients import create_client
 from tests.core.concurrency import run_concurrently
-from tests.recommendations.client import get_error, get_search_count, post_search
+from tests.core.responses import read_error
+from tests.recommendations.client import get_search_count, post_search
 
 pytestmark = pytest.mark.usefixtures("worker")
 
@@ -54,7 +55,7 @@ def test_new_device_id_does_not_evade_the_address_limit(guest_client):
     post_search(guest_client)
     set_search_count("address", 300)
 
-    assert get_error(post_search(create_client())) == (429, "limit_reached")
+    assert read_error(post_search(create_client())) == (429, "limit_reached")
 
 
 def test_refusal_by_the_address_limit_is_not_counted_for_the_device(guest_client):
