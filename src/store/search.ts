@@ -14,7 +14,7 @@ import { recordSearch } from './history';
 import { isSignedIn } from './session';
 import { useSettingsStore } from './settings';
 import { refreshUsage } from './usage';
-import { getWatchedFilmIds } from './watchlist';
+import { getUnsyncedWatchedIds } from './watchlist';
 
 export const RESULT_COUNT = 3;
 const MAX_EXCLUDED_FILM_COUNT = 10_000;
@@ -106,5 +106,8 @@ function updateAttempt(id: string, changes: Partial<SearchState>): void {
 }
 
 function getExcludedFilmIds({ shownFilmIds }: SearchAttempt): number[] {
-  return [...new Set([...shownFilmIds, ...getWatchedFilmIds()])].slice(0, MAX_EXCLUDED_FILM_COUNT);
+  return [...new Set([...shownFilmIds, ...getUnsyncedWatchedIds()])].slice(
+    0,
+    MAX_EXCLUDED_FILM_COUNT,
+  );
 }
