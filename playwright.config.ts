@@ -23,6 +23,7 @@ export default defineConfig({
     isMobile: true,
     hasTouch: true,
     locale: 'en-US',
+    timezoneId: 'America/Phoenix',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath:

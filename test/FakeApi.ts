@@ -7,7 +7,8 @@ import { FakeWatchlistServer } from './FakeWatchlistServer';
 
 export const ACCOUNT = { id: 'user-1', email: 'viewer@example.com', region: 'US' };
 
-export function buildHttpError(code: ErrorBody['code'], message = `Message for ${code}.`) {
+export function buildHttpError(code: ErrorBody['code']) {
+  const message = `Message for ${code}.`;
   return new AxiosError('', '', undefined, undefined, { data: { code, message } } as AxiosResponse);
 }
 

@@ -7,7 +7,8 @@ const TOMBSTONE_CONTENT = {
   director: '',
   poster_path: null,
   recommendation: null,
-};
+  status: 'to_watch',
+} as const;
 
 /** One account's watchlist, with the rules of server/watchlist/services.py. */
 export class FakeWatchlistServer {
@@ -18,9 +19,9 @@ export class FakeWatchlistServer {
     const stored = this.rows.get(filmId)?.item;
     if (stored && stored.updated_at >= version.updated_at) return stored;
     const item = {
-      recommendation: null,
+      recommendation: stored?.recommendation ?? null,
       ...version,
-      ...(version.deleted && TOMBSTONE_CONTENT),
+      ...(version.deleted && { ...TOMBSTONE_CONTENT, added_at: version.updated_at }),
       film_id: filmId,
     };
     this.rows.set(filmId, { revision: ++this.revision, item });

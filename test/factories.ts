@@ -54,7 +54,7 @@ export function buildSearchItem(filmId: number, overrides: Partial<SearchItem> =
 
 export function buildSearch(overrides: Partial<Search> = {}): Search {
   return {
-    id: `search-${overrides.prompt}`,
+    id: `search-${overrides.prompt ?? PROMPT}`,
     prompt: PROMPT,
     region: 'US',
     created_at: new Date().toISOString(),

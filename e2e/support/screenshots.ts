@@ -3,7 +3,7 @@ import { expect, type Locator } from '@playwright/test';
 import { API_URL } from './addresses';
 import type { Device } from './Device';
 
-const ANIMATION_TIMEOUT_MS = 700;
+const ANIMATION_DELAY_MS = 700;
 
 /** Asserts that `marker` is on screen, then writes e2e/screenshots/`name`.png. */
 export async function captureState(
@@ -20,7 +20,7 @@ export async function captureState(
       return image.complete || bottom <= 0 || top >= innerHeight;
     }),
   );
-  await device.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await device.page.waitForTimeout(ANIMATION_DELAY_MS);
   await device.page.screenshot({ path: `e2e/screenshots/${name}.png` });
 }
 

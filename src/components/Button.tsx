@@ -7,6 +7,9 @@ import { COMPACT_MAX_FONT_SCALE, typography } from '@/styles/typography';
 
 import { Icon, type IconName } from './Icon';
 
+/** The largest scale at which the longest label fits on its single line at 320 pt. */
+const MAX_FONT_SCALE = 1.6;
+
 type Props = {
   label: string;
   onPress: () => void;
@@ -15,6 +18,8 @@ type Props = {
   iconColor?: ColorName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** The button shares its row with another, so its label has less room to scale. */
+  isHalfWidth?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -26,6 +31,7 @@ export function Button({
   iconColor = 'text',
   isDisabled = false,
   isLoading = false,
+  isHalfWidth = false,
   style,
 }: Props): ReactElement {
   return (
@@ -36,7 +42,7 @@ export function Button({
       icon={icon && (() => <Icon name={icon} color={isDisabled ? 'textDisabled' : iconColor} />)}
       disabled={isDisabled || isLoading}
       loading={isLoading}
-      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isHalfWidth ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
       compact
       style={[styles.button, style]}
       contentStyle={styles.content}

@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { getImageUrl, type ImageSize } from '@/services/api/endpoints';
 import { useNetworkStore } from '@/store/network';
@@ -23,6 +24,8 @@ function RetryingImage(props: Pick<ImageProps, 'source' | 'blurRadius'>): ReactE
   const [failureCount, setFailureCount] = useState(0);
   const [retryCount, setRetryCount] = useState(0);
   const hasFailed = failureCount > retryCount;
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
     if (!hasFailed || !isOnline || failureCount > MAX_RETRY_COUNT) return;
@@ -32,14 +35,17 @@ function RetryingImage(props: Pick<ImageProps, 'source' | 'blurRadius'>): ReactE
 
   if (hasFailed) return null;
   return (
-    <Image
-      testID="film-image"
-      alt=""
-      cachePolicy="memory-disk"
-      transition={ANIMATION_DURATION_MS}
-      onError={() => setFailureCount(retryCount + 1)}
-      style={StyleSheet.absoluteFill}
-      {...props}
-    />
+    // Image's own transition can stay at opacity 0 in the preview if it renders again mid-load.
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Image
+        testID="film-image"
+        alt=""
+        cachePolicy="memory-disk"
+        onLoad={() => opacity.set(withTiming(1, { duration: ANIMATION_DURATION_MS }))}
+        onError={() => setFailureCount(retryCount + 1)}
+        style={StyleSheet.absoluteFill}
+        {...props}
+      />
+    </Animated.View>
   );
 }

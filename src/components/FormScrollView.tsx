@@ -32,7 +32,7 @@ export function FormScrollView({ header, form, children, bottomInset, ref }: Pro
   const layout = useRef({ formTop: 0, formBottom: 0, viewportHeight: 0, maxViewportHeight: 0 });
   useImperativeHandle(ref, () => ({ scrollToTop: () => scrollView.current?.scrollTo({ y: 0 }) }));
 
-  function revealForm(): void {
+  function scrollFormIntoView(): void {
     const { formTop, formBottom, viewportHeight, maxViewportHeight } = layout.current;
     const isKeyboardOpen = viewportHeight < maxViewportHeight;
     if (!isKeyboardOpen) return;
@@ -44,13 +44,13 @@ export function FormScrollView({ header, form, children, bottomInset, ref }: Pro
     const { height } = nativeEvent.layout;
     layout.current.viewportHeight = height;
     layout.current.maxViewportHeight = Math.max(layout.current.maxViewportHeight, height);
-    revealForm();
+    scrollFormIntoView();
   }
 
   function handleFormLayout({ nativeEvent }: LayoutChangeEvent): void {
     layout.current.formTop = nativeEvent.layout.y;
     layout.current.formBottom = nativeEvent.layout.y + nativeEvent.layout.height;
-    revealForm();
+    scrollFormIntoView();
   }
 
   return (

@@ -20,7 +20,7 @@ export function showToast(message: string, { onUndo, onHide }: ToastOptions = {}
 }
 
 export function ToastHost(): ReactElement {
-  // Undo must not restore an account's film after that account has left the device.
+  // Undo must not restore an account's film after sign-out.
   useEffect(
     () =>
       useSessionStore.subscribe((current, previous) => {

@@ -7,7 +7,7 @@ import { ACCOUNT } from '@/services/storage/schemas';
 import type { TokenStorage } from '@/types/environment';
 
 import { runInBackground } from './background';
-import { clearFilmCache } from './filmCache';
+import { removeUnsavedFilms } from './filmCache';
 import { clearDeviceHistory, removeAccountSearches } from './history';
 import { useSessionStore } from './session';
 import { updateSettings, useSettingsStore } from './settings';
@@ -64,16 +64,17 @@ export async function signIn(email: string, code: string): Promise<void> {
 export async function signOut(): Promise<void> {
   runInBackground(api.revokeToken());
   await clearAccountData();
-  await clearFilmCache();
+  await removeUnsavedFilms();
 }
 
 export async function deleteAccount(): Promise<void> {
   try {
     await api.deleteAccount();
   } catch (error) {
-    // This request or a concurrent one can report `account_deleted`, which ends the session.
+    // This request or a concurrent one can report `account_deleted`, which clears the data.
     const isDeleted = useSessionStore.getState().account === null;
-    if (!isDeleted) throw error;
+    if (isDeleted) return;
+    throw error;
   }
   await clearAllData();
 }
@@ -103,5 +104,5 @@ async function clearAccountData(): Promise<void> {
 async function clearAllData(): Promise<void> {
   await clearAccountData();
   await clearDeviceHistory();
-  await clearFilmCache();
+  await removeUnsavedFilms();
 }

@@ -39,7 +39,7 @@ export async function cacheListings(listings: FilmListing[]): Promise<void> {
 }
 
 /** Removes every film that is not on the watchlist. */
-export async function clearFilmCache(): Promise<void> {
+export async function removeUnsavedFilms(): Promise<void> {
   await evictUnsavedFilms(0);
 }
 

@@ -27,7 +27,7 @@ export async function loadStores({ apiUrl, tokenStorage }: Environment): Promise
   });
 }
 
-/** Keeps the stores in step with the server until the returned function is called. */
+/** Synchronizes the stores with the server until the returned function is called. */
 export function connectStores(): () => void {
   if (isSignedIn()) startSync();
   const appStateSubscription = AppState.addEventListener('change', status => {

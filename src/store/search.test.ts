@@ -1,5 +1,5 @@
 import { createDeferred } from '@test/deferred';
-import { api, environment, storeWatchlist } from '@test/environment';
+import { api, environment, storeSession, storeWatchlist } from '@test/environment';
 import { buildSearch, buildSearchItem, buildWatchlistItem, PROMPT } from '@test/factories';
 import { buildHttpError, buildNetworkError } from '@test/FakeApi';
 
@@ -32,6 +32,19 @@ test('watched films are excluded, and films to watch are not', async () => {
   await startSearch(PROMPT);
 
   expect(getRequests()[0].excludeFilmIds).toEqual([7]);
+});
+
+test('a signed-in device sends only the watched films that are not synced', async () => {
+  await storeSession();
+  await storeWatchlist([
+    buildWatchlistItem(7, { status: 'watched', sync_state: 'synced' }),
+    buildWatchlistItem(8, { status: 'watched', sync_state: 'pending' }),
+  ]);
+  await loadStores(environment);
+
+  await startSearch(PROMPT);
+
+  expect(getRequests()[0].excludeFilmIds).toEqual([8]);
 });
 
 test.each([

@@ -2,14 +2,14 @@ import { create } from 'zustand';
 
 import type { Account } from '@/types/api';
 
-export type SessionAccount = Pick<Account, 'id' | 'email'>;
+type SessionAccount = Pick<Account, 'id' | 'email'>;
 
 type SessionState = {
   account: SessionAccount | null;
   token: string | null;
 };
 
-export type SessionStatus = 'guest' | 'signed_in' | 'expired';
+type SessionStatus = 'guest' | 'signed_in' | 'expired';
 
 /** The functions in `authentication.ts` change this state. */
 export const useSessionStore = create<SessionState>(() => ({ account: null, token: null }));
@@ -21,4 +21,8 @@ export function selectSessionStatus({ account, token }: SessionState): SessionSt
 
 export function isSignedIn(): boolean {
   return selectSessionStatus(useSessionStore.getState()) === 'signed_in';
+}
+
+export function useIsSignedIn(): boolean {
+  return useSessionStore(selectSessionStatus) === 'signed_in';
 }

@@ -6,7 +6,6 @@ import type { FilmSnapshot } from '@/types/watchlist';
 const FILM_MAX_AGE_DAYS = 30;
 const AVAILABILITY_MAX_AGE_HOURS = 24;
 const LONG_TITLE_LENGTH = 30;
-const LONG_WORD_LENGTH = 11;
 
 export function isFilmFresh(film: Film | undefined): boolean {
   return !!film && dayjs().diff(film.fetched_at, 'day') < FILM_MAX_AGE_DAYS;
@@ -30,9 +29,9 @@ export function createFilmSnapshot(item: SearchItem): FilmSnapshot {
 }
 
 /** True if `title`, or one of its words, needs a smaller font to fit beside a poster. */
-export function isLongTitle(title: string): boolean {
+export function isLongTitle(title: string, maxWordLength: number): boolean {
   return (
     title.length > LONG_TITLE_LENGTH ||
-    title.split(/[\s-]/).some(word => word.length > LONG_WORD_LENGTH)
+    title.split(/[\s-]/).some(word => word.length > maxWordLength)
   );
 }

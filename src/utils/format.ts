@@ -42,7 +42,10 @@ export function formatDay(timestamp: string): string {
   return date.format(date.isSame(today, 'year') ? 'MMMM D' : 'MMMM D, YYYY');
 }
 
-/** Returns midnight UTC as a time of day in the device's time zone. */
-export function formatResetTime(): string {
-  return dayjs(new Date().setUTCHours(24, 0, 0, 0)).format('h:mm A');
+/** Adds midnight UTC as a local time to `message`, unless the device's time zone is UTC. */
+export function appendLocalResetTime(message: string): string {
+  const resetTime = dayjs(new Date().setUTCHours(24, 0, 0, 0));
+  return resetTime.utcOffset() === 0
+    ? message
+    : `${message} That's ${resetTime.format('h:mm A')} for you.`;
 }

@@ -1,6 +1,6 @@
 // server/recommendations/prompts.py is the server's counterpart; both run prompt_cases.json.
 
-export const MIN_PROMPT_LENGTH = 3;
+const MIN_PROMPT_LENGTH = 3;
 export const MAX_PROMPT_LENGTH = 300;
 
 /** Control characters other than the line feed, unpaired surrogates and the byte order mark. */

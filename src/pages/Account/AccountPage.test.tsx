@@ -42,10 +42,17 @@ describe('as a guest', () => {
     expect(getButton('Sending…')).toBeDisabled();
   });
 
-  test('a failed send shows its error and can be retried', async () => {
+  test('a failed send shows its error', async () => {
+    api.routes['POST /auth/code'].mockRejectedValueOnce(buildHttpError('email_unavailable'));
+
+    await submitEmail();
+
+    expect(screen.getByText('Message for email_unavailable.')).toBeOnTheScreen();
+  });
+
+  test('a failed send can be retried', async () => {
     api.routes['POST /auth/code'].mockRejectedValueOnce(buildHttpError('email_unavailable'));
     await submitEmail();
-    expect(screen.getByText('Message for email_unavailable.')).toBeOnTheScreen();
 
     await pressButton('Send code');
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { showToast } from '@/components/ToastHost';
 import { clearHistory } from '@/store/history';
-import { selectSessionStatus, useSessionStore } from '@/store/session';
+import { useIsSignedIn } from '@/store/session';
 
 import { ConfirmationSheet, type SheetProps } from './ConfirmationSheet';
 
 export function ClearHistorySheet({ onClose }: SheetProps): ReactElement {
-  const isSignedIn = useSessionStore(selectSessionStatus) === 'signed_in';
+  const isSignedIn = useIsSignedIn();
 
   async function handleConfirm(): Promise<void> {
     await clearHistory();

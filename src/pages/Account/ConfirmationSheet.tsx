@@ -23,6 +23,7 @@ type Props = SheetProps & {
   children?: ReactNode;
 };
 
+/** Uses Paper's Modal, because @gorhom/bottom-sheet avoids the keyboard only for its own input. */
 export function ConfirmationSheet({
   title,
   message,

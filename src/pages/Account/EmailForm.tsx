@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { TextField } from '@/components/TextField';
+import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import { convertToApiError } from '@/services/api/errors';
 import { requestSignInCode } from '@/store/authentication';
 import { spacing } from '@/styles/tokens';
@@ -13,6 +14,7 @@ import { findEmailError, normalizeEmail } from '@/utils/signIn';
 type Props = { initialEmail: string; onCodeSent: (email: string) => void };
 
 export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
+  const { hasLargeText } = useLayoutConstraints();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { email: initialEmail },
   });
@@ -39,7 +41,7 @@ export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
     <View style={styles.form}>
       <TextField
         label="Email"
-        placeholder="you@example.com"
+        placeholder={hasLargeText ? undefined : 'you@example.com'}
         value={field.value}
         onChangeText={field.onChange}
         onSubmitEditing={() => submitEmail()}

@@ -11,17 +11,22 @@ import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import { spacing } from '@/styles/tokens';
 
 export function SignInIntroduction({ isExpired }: { isExpired: boolean }): ReactElement {
-  const { isShort } = useLayoutConstraints();
+  const { hasLargeText, isShort } = useLayoutConstraints();
+  const hasRoomForFan = !hasLargeText && !isShort;
   return (
     <View>
-      {!isShort && (
+      {hasRoomForFan && (
         <CardFan
           left={<Image source={roadIllustration} alt="" style={StyleSheet.absoluteFill} />}
           center={<Image source={corridorIllustration} alt="" style={StyleSheet.absoluteFill} />}
           right={<Image source={planetIllustration} alt="" style={StyleSheet.absoluteFill} />}
         />
       )}
-      <Text role="heading" variant="title" style={[styles.title, !isShort && styles.titleBelowFan]}>
+      <Text
+        role="heading"
+        variant="title"
+        style={[styles.title, hasRoomForFan && styles.titleBelowFan]}
+      >
         {isExpired ? 'Your sign-in expired' : 'Your watchlist, on every\u00a0device'}
       </Text>
       <Text color="textMuted" style={styles.message}>

@@ -1,4 +1,6 @@
+import { showToast } from '@/components/ToastHost';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { convertToApiError } from '@/services/api/errors';
 import { signOut } from '@/store/authentication';
 import { useNetworkStore } from '@/store/network';
 import { requestSync } from '@/store/sync';
@@ -15,7 +17,7 @@ export function useSignOut(onPendingChanges: () => void): SignOutAction {
     if (hasPendingChanges()) {
       onPendingChanges();
     } else {
-      await signOut();
+      await signOut().catch((error: unknown) => showToast(convertToApiError(error).message));
     }
   }
 

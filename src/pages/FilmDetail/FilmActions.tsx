@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
-import { removeWithUndo, saveWithStatus } from '@/components/watchlistActions';
+import { removeWithUndo, saveWithStatus } from '@/components/watchlistFeedback';
 import { useSavedItem } from '@/store/watchlist';
 import type { FilmSnapshot } from '@/types/watchlist';
 
@@ -19,6 +19,7 @@ export function FilmActions({ snapshot }: { snapshot: FilmSnapshot }): ReactElem
           iconColor="ratingText"
           variant="tonal"
           onPress={() => removeWithUndo(savedItem)}
+          isHalfWidth
           style={styles.button}
         />
       ) : (
@@ -26,6 +27,7 @@ export function FilmActions({ snapshot }: { snapshot: FilmSnapshot }): ReactElem
           label="Save"
           icon="star-outline"
           onPress={() => saveWithStatus(snapshot, 'to_watch')}
+          isHalfWidth
           style={styles.button}
         />
       )}
@@ -35,6 +37,7 @@ export function FilmActions({ snapshot }: { snapshot: FilmSnapshot }): ReactElem
         iconColor={isWatched ? 'successText' : 'text'}
         variant="tonal"
         onPress={() => saveWithStatus(snapshot, isWatched ? 'to_watch' : 'watched')}
+        isHalfWidth
         style={styles.button}
       />
     </ActionBar>

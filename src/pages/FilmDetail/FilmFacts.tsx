@@ -13,6 +13,8 @@ import type { FilmSnapshot } from '@/types/watchlist';
 import { isLongTitle } from '@/utils/films';
 import { formatYearAndRuntime } from '@/utils/format';
 
+const MAX_DISPLAY_WORD_LENGTH = 11;
+
 type Props = { snapshot: FilmSnapshot; listing: ListingState };
 
 export function FilmFacts({ snapshot, listing: { film, isLoading } }: Props): ReactElement {
@@ -22,7 +24,10 @@ export function FilmFacts({ snapshot, listing: { film, isLoading } }: Props): Re
   return (
     <View style={hasLargeText ? styles.column : styles.row}>
       <View style={[styles.facts, !hasLargeText && styles.factsBesidePoster]}>
-        <Text role="heading" variant={isNarrow || isLongTitle(title) ? 'title' : 'display'}>
+        <Text
+          role="heading"
+          variant={isNarrow || isLongTitle(title, MAX_DISPLAY_WORD_LENGTH) ? 'title' : 'display'}
+        >
           {title}
         </Text>
         {!!film?.original_title && film.original_title !== title && (

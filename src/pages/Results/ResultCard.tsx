@@ -20,6 +20,8 @@ import { formatYearAndRuntime } from '@/utils/format';
 import { SaveStar } from './SaveStar';
 import { describeStreaming, StreamingServices } from './StreamingServices';
 
+const MAX_TITLE_WORD_LENGTH = 12;
+
 type Props = { item: SearchItem; onOpen: (snapshot: FilmSnapshot) => void };
 
 export function ResultCard({ item, onOpen }: Props): ReactElement {
@@ -53,7 +55,9 @@ export function ResultCard({ item, onOpen }: Props): ReactElement {
             <View style={[styles.facts, !hasLargeText && styles.factsBesidePoster]}>
               <Text
                 role="heading"
-                variant={isNarrow || isLongTitle(film.title) ? 'rowTitle' : 'title'}
+                variant={
+                  isNarrow || isLongTitle(film.title, MAX_TITLE_WORD_LENGTH) ? 'rowTitle' : 'title'
+                }
                 style={!hasLargeText && styles.titleBesideStar}
               >
                 {film.title}

@@ -42,9 +42,14 @@ describe('while loading', () => {
     expect(screen.getAllByRole('progressbar')).toHaveLength(2);
   });
 
-  test('a search longer than 30 s says so and can be cancelled', async () => {
+  test('a search longer than 30 s says so', async () => {
     await advanceTime(30_000);
+
     expect(screen.getByText('Taking longer than usual')).toBeOnTheScreen();
+  });
+
+  test('cancelling a slow search returns to its prompt', async () => {
+    await advanceTime(30_000);
 
     await pressButton('Cancel');
 

@@ -9,7 +9,7 @@ import Animated, {
 
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { removeWithUndo, saveWithStatus } from '@/components/watchlistActions';
+import { removeWithUndo, saveWithStatus } from '@/components/watchlistFeedback';
 import { useSavedItem } from '@/store/watchlist';
 import { ANIMATION_DURATION_MS, colors, sizes } from '@/styles/tokens';
 import type { FilmSnapshot } from '@/types/watchlist';

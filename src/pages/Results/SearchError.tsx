@@ -7,10 +7,10 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import type { ApiError } from '@/services/api/errors';
 import { retrySearch } from '@/store/search';
-import { selectSessionStatus, useSessionStore } from '@/store/session';
-import { formatResetTime } from '@/utils/format';
+import { useIsSignedIn } from '@/store/session';
+import { appendLocalResetTime } from '@/utils/format';
 
-const REFUND_MESSAGE = "This search didn't count toward your daily limit.";
+const REFUND_MESSAGE = "This search didn't count toward your daily\u00a0limit.";
 
 type Props = {
   error: ApiError;
@@ -21,7 +21,7 @@ type Props = {
 type ErrorContent = EmptyStateContent & { action?: { label: string; onPress: () => void } };
 
 export function SearchError(props: Props): ReactElement {
-  const isSignedIn = useSessionStore(selectSessionStatus) === 'signed_in';
+  const isSignedIn = useIsSignedIn();
   const { isShort } = useLayoutConstraints();
   const { action, ...content } = describeError(props, isSignedIn);
   useAnnouncement(`${content.title}. ${content.message}`);
@@ -56,7 +56,7 @@ function describeError({ error, onEdit, onOpenTab }: Props, isSignedIn: boolean)
       return {
         icon: 'moon-outline',
         title: "That's a wrap for today",
-        message: `${message} That's ${formatResetTime()} for you.`,
+        message: appendLocalResetTime(message),
         action,
       };
     }

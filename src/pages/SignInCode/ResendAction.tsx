@@ -14,7 +14,7 @@ import { useResendCountdown } from './useResendCountdown';
 
 type Props = {
   email: string;
-  /** Renders the page's main button instead of a link. */
+  /** Renders the page's main button instead of a link, once the countdown has ended. */
   isPrimary: boolean;
   onResent: () => void;
 };
@@ -40,7 +40,7 @@ export function ResendAction({ email, isPrimary, onResent }: Props): ReactElemen
 
   return (
     <>
-      {isPrimary ? (
+      {isPrimary && !remainingTime ? (
         <Button label={label} isDisabled={isDisabled} onPress={resendCode} />
       ) : (
         <Touchable label={label} disabled={isDisabled} onPress={resendCode} style={styles.centered}>

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState, type EmptyStateContent } from '@/components/EmptyState';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { selectSessionStatus, useSessionStore } from '@/store/session';
+import { useIsSignedIn } from '@/store/session';
 import { requestSync } from '@/store/sync';
 import { useWatchlistStore } from '@/store/watchlist';
 import { spacing } from '@/styles/tokens';
@@ -36,7 +36,7 @@ const OCCUPIED_HEIGHT = 680;
 type Props = { filter: Filter; onFindFilm: () => void; onShowAll: () => void };
 
 export function EmptyWatchlist({ filter, onFindFilm, onShowAll }: Props): ReactElement {
-  const isSignedIn = useSessionStore(selectSessionStatus) === 'signed_in';
+  const isSignedIn = useIsSignedIn();
   const isAwaitingFirstPull = useWatchlistStore(
     state => isSignedIn && state.checkpoint.pulledAt === null,
   );

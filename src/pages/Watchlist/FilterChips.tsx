@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { Text } from '@/components/Text';
+import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { getMaxFontScale, typography } from '@/styles/typography';
 import type { WatchlistItem } from '@/types/watchlist';
@@ -17,6 +18,7 @@ type Props = {
 };
 
 export function FilterChips({ itemsByFilter, selected, onSelect }: Props): ReactElement {
+  const sideMargin = useLayoutConstraints().isNarrow ? spacing.sm : spacing.md;
   return (
     <View style={styles.row}>
       {FILTERS.map(filter => {
@@ -31,7 +33,7 @@ export function FilterChips({ itemsByFilter, selected, onSelect }: Props): React
             onPress={() => onSelect(filter)}
             maxFontSizeMultiplier={getMaxFontScale('label')}
             style={[styles.chip, isSelected && styles.selectedChip]}
-            textStyle={styles.label}
+            textStyle={[styles.label, { marginLeft: sideMargin, marginRight: sideMargin }]}
           >
             {FILTER_LABELS[filter]}
             <Text
@@ -47,13 +49,11 @@ export function FilterChips({ itemsByFilter, selected, onSelect }: Props): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { minWidth: 64, borderRadius: radii.control, backgroundColor: colors.surfaceRaised },
+  chip: { minWidth: 60, borderRadius: radii.control, backgroundColor: colors.surfaceRaised },
   selectedChip: { backgroundColor: colors.accent },
   label: {
     ...typography.label,
     marginVertical: 11,
-    marginLeft: spacing.md,
-    marginRight: spacing.md,
     color: colors.text,
     flexGrow: 1,
     textAlign: 'center',

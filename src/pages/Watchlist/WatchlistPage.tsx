@@ -74,7 +74,7 @@ export function WatchlistPage({ navigation }: TabPageProps<'Watchlist'>): ReactE
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <FlashList
         ref={list}
-        testID="watchlist"
+
         data={itemsByFilter[filter]}
         keyExtractor={item => String(item.film_id)}
         renderItem={renderItem}

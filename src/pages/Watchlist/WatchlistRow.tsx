@@ -5,7 +5,7 @@ import { Touchable as GestureTouchable } from 'react-native-gesture-handler';
 import { Icon } from '@/components/Icon';
 import { Poster } from '@/components/Poster';
 import { Text } from '@/components/Text';
-import { removeWithUndo, saveWithStatus } from '@/components/watchlistActions';
+import { removeWithUndo, saveWithStatus } from '@/components/watchlistFeedback';
 import { colors, PRESSED_OPACITY, sizes, spacing } from '@/styles/tokens';
 import type { WatchlistItem } from '@/types/watchlist';
 
@@ -33,7 +33,7 @@ export const WatchlistRow = memo(function WatchlistRow({ item, onOpen }: Props):
 
   return (
     <SwipeToToggle isWatched={isWatched} onToggle={toggleStatus}>
-      {/* gesture-handler's own buttons give way to the swipe instead of firing after it. */}
+      {/* The swipe cancels a press on gesture-handler's buttons, so it cannot fire afterwards. */}
       <View style={styles.row} testID="watchlist-row">
         <GestureTouchable
           accessible

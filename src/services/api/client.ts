@@ -30,21 +30,16 @@ export async function sendRequest<Body>(request: AxiosRequestConfig): Promise<Bo
   const token = getToken();
   const headers = { 'X-Device-Id': deviceId, ...(token && { Authorization: `Bearer ${token}` }) };
 
+  const [outcome] = await Promise.allSettled([
+    httpClient.request<Body>({ ...request, baseURL: baseUrl, headers }),
+  ]);
   // A response to an earlier session must neither restore its data nor end the current session.
-  const rejectIfSessionEnded = (): void => {
-    if (token && token !== getToken()) throw new ApiError('session_ended', 'You were signed out.');
-  };
+  if (token && token !== getToken()) throw new ApiError('session_ended', 'You were signed out.');
+  if (outcome.status === 'fulfilled') return outcome.value.data;
 
-  try {
-    const response = await httpClient
-      .request<Body>({ ...request, baseURL: baseUrl, headers })
-      .finally(rejectIfSessionEnded);
-    return response.data;
-  } catch (cause) {
-    const error = convertToApiError(cause);
-    if (token && (error.code === 'not_authenticated' || error.code === 'account_deleted')) {
-      await onSessionRejected(error.code);
-    }
-    throw error;
+  const error = convertToApiError(outcome.reason);
+  if (token && (error.code === 'not_authenticated' || error.code === 'account_deleted')) {
+    await onSessionRejected(error.code);
   }
+  throw error;
 }

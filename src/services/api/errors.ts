@@ -18,6 +18,7 @@ export class ApiError extends Error {
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) {
+    console.warn('An operation failed on the device.', error);
     return new ApiError('unexpected', 'Something went wrong. Try again.');
   }
   const body = error.response?.data;

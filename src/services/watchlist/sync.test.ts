@@ -148,7 +148,7 @@ describe('failures', () => {
 });
 
 describe('sign-in', () => {
-  test('an interrupted merge neither loses nor duplicates a film', async () => {
+  test('an interrupted merge ends with the films of both sides', async () => {
     await phone.saveFilm(2);
     await phone.runSync();
     const guest = new SyncDevice(server);

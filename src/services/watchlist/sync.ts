@@ -23,7 +23,7 @@ const ITEM_ERROR_CODES: ErrorCode[] = [
 /** Pushes and pulls once. A rejected item stays pending, and its error is thrown at the end. */
 export async function syncReplica(context: SyncContext): Promise<void> {
   if (context.replica.checkpoint.pulledAt === null) await pullChanges(context);
-  await adoptLocalItems(context);
+  await markLocalItemsPending(context);
   const [itemError] = await pushPendingItems(context);
   await pullChanges(context);
   await purgeTombstones(context);
@@ -46,7 +46,7 @@ async function pullChanges(context: SyncContext): Promise<void> {
 }
 
 /** After a complete pull, the items that are still `local` are those that the account lacks. */
-async function adoptLocalItems(context: SyncContext): Promise<void> {
+async function markLocalItemsPending(context: SyncContext): Promise<void> {
   const replica = getActiveReplica(context);
   const localItems = replica.findItems(item => item.sync_state === 'local');
   await replica.writeItems(

@@ -2,10 +2,9 @@
 
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-import { removeItem, restoreItem, saveFilm } from '@/services/watchlist/edits';
 import { runInBackground } from '@/store/background';
-import { requestSync } from '@/store/sync';
 import { watchlistReplica } from '@/store/watchlist';
+import { removeFromWatchlist, restoreToWatchlist, saveToWatchlist } from '@/store/watchlistEdits';
 import type { FilmSnapshot, WatchlistItem, WatchStatus } from '@/types/watchlist';
 
 import { showToast } from './ToastHost';
@@ -14,7 +13,7 @@ import { showToast } from './ToastHost';
 let removedItems: WatchlistItem[] = [];
 
 export function saveWithStatus(film: FilmSnapshot, status: WatchStatus): void {
-  confirmEdit(saveFilm(watchlistReplica, film, status));
+  reportEdit(saveToWatchlist(film, status));
 }
 
 export function removeWithUndo(item: WatchlistItem): void {
@@ -22,18 +21,16 @@ export function removeWithUndo(item: WatchlistItem): void {
     ...removedItems.filter(({ film_id }) => !watchlistReplica.getSavedItem(film_id)),
     item,
   ];
-  confirmEdit(removeItem(watchlistReplica, item.film_id));
+  reportEdit(removeFromWatchlist(item.film_id));
   showToast(`Removed ${removedItems.length === 1 ? item.title : `${removedItems.length} films`}`, {
-    onUndo: () =>
-      confirmEdit(Promise.all(removedItems.map(removed => restoreItem(watchlistReplica, removed)))),
+    onUndo: () => reportEdit(Promise.all(removedItems.map(restoreToWatchlist))),
     onHide: () => {
       removedItems = [];
     },
   });
 }
 
-function confirmEdit(storageWrite: Promise<unknown>): void {
+function reportEdit(storageWrite: Promise<unknown>): void {
   storageWrite.catch(() => showToast("Couldn't store that change. Is your phone's storage full?"));
   runInBackground(impactAsync(ImpactFeedbackStyle.Light));
-  void requestSync();
 }
