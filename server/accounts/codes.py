@@ -13,6 +13,7 @@ from django.utils.crypto import get_random_string, salted_hmac
 
 from accounts.emails import send_code_email
 from accounts.models import SignInCode
+from core.connections import release_connection
 from core.errors import ApiError, ErrorCode
 
 CODE_LENGTH = 6
@@ -28,7 +29,7 @@ def send_code(*, email: str, client_address_hash: str) -> None:
     """Email a new code. A failed delivery changes no limit and no earlier code."""
     code = get_random_string(CODE_LENGTH, allowed_chars="0123456789")
     sign_in_code = _reserve_code(email=email, code=code, client_address_hash=client_address_hash)
-    connection.close()  # Returns the connection to the pool for the duration of the SMTP session.
+    release_connection()
     try:
         send_code_email(email=email, code=code, lifetime=CODE_LIFETIME)
     except ApiError:

@@ -12,10 +12,10 @@ app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
 
 SCHEDULES_BY_TASK = {
-    "recommendations.tasks.expire_abandoned_searches": crontab(),
+    "recommendations.tasks.fail_timed_out_searches": crontab(),
     "recommendations.tasks.delete_expired_search_data": crontab(minute="*/10"),
     "accounts.tasks.delete_expired_credentials": crontab(minute="15"),
-    "watchlist.tasks.refresh_saved_films": crontab(hour="3", minute="0"),
+    "watchlist.tasks.refresh_saved_films": crontab(minute="45"),
     "films.tasks.delete_expired_film_data": crontab(hour="5", minute="0"),
 }
 app.conf.beat_schedule = {

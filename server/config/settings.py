@@ -7,12 +7,29 @@ import django_stubs_ext
 import environ
 from botocore.config import Config
 from corsheaders.defaults import default_headers
+from django.core.exceptions import ImproperlyConfigured
 
 # Makes Django's generic classes subscriptable at run time.
 django_stubs_ext.monkeypatch()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 env = environ.Env()
+
+REQUIRED_VARIABLE_NAMES = (
+    "SECRET_KEY",
+    "ALLOWED_HOSTS",
+    "DATABASE_URL",
+    "REDIS_URL",
+    "EMAIL_URL",
+    "DEFAULT_FROM_EMAIL",
+    "MODEL_BASE_URL",
+    "MODEL_NAME",
+    "TMDB_ACCESS_TOKEN",
+)
+# django-environ accepts an empty value, which an unset variable in a deployment template produces.
+for name in REQUIRED_VARIABLE_NAMES:
+    if not env.str(name):
+        raise ImproperlyConfigured(f"Set the {name} environment variable to a non-empty value")
 
 # Django
 
@@ -92,6 +109,7 @@ CHANNEL_LAYERS = {
     }
 }
 CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 5}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_POOL = "threads"

@@ -5,9 +5,9 @@ import logging
 from asgiref.sync import async_to_sync
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
-from django.db import connection
 from django.db.models import Q
 
+from core.connections import release_connection
 from films.models import Film, StoredImage
 from films.tmdb import download_image
 
@@ -31,7 +31,7 @@ def fetch_image(size: str, file_name: str) -> bytes | None:
     path = f"/{file_name}"
     if not Film.objects.filter(Q(poster_path=path) | Q(backdrop_path=path)).exists():
         return None
-    _release_connection()
+    release_connection()
     content = async_to_sync(download_image)(size, file_name)
     if content:
         _store_image(storage_name, content)
@@ -47,7 +47,7 @@ def _read_stored_image(storage_name: str) -> bytes | None:
     image = StoredImage.objects.filter(storage_name=storage_name, is_complete=True).first()
     if image is None:
         return None
-    _release_connection()
+    release_connection()
     try:
         with default_storage.open(storage_name) as file:
             return bytes(file.read())
@@ -62,7 +62,7 @@ def _store_image(storage_name: str, content: bytes) -> None:
     image, is_created = StoredImage.objects.get_or_create(storage_name=storage_name)
     if not is_created:
         return
-    _release_connection()
+    release_connection()
     try:
         # `save` would choose another name if a file without a row already had this one.
         default_storage.delete(storage_name)
@@ -73,8 +73,3 @@ def _store_image(storage_name: str, content: bytes) -> None:
         image.delete()
     else:
         StoredImage.objects.filter(pk=image.pk).update(is_complete=True)
-
-
-def _release_connection() -> None:
-    """Return the database connection to the pool before waiting for TMDB or for S3."""
-    connection.close()

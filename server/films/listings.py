@@ -26,7 +26,9 @@ class FilmListing:
         return self.film.is_fresh and self.availability is not None and self.availability.is_fresh
 
 
-async def fetch_listing(database: FilmDatabase, film_id: int, region: str) -> FilmListing | None:
+async def fetch_listing(
+    film_database: FilmDatabase, film_id: int, region: str
+) -> FilmListing | None:
     """Return the listing of `film_id`, or None if there is no such film.
 
     A stale listing is returned during an outage and for a film that the film database has deleted.
@@ -36,7 +38,7 @@ async def fetch_listing(database: FilmDatabase, film_id: int, region: str) -> Fi
     if cached_listing and cached_listing.is_fresh:
         return cached_listing
     try:
-        details = await database.fetch_film(film_id)
+        details = await film_database.fetch_film(film_id)
     except FilmDatabaseError as error:
         return _serve_stale_listing(cached_listing, error)
     if details is None:
@@ -45,7 +47,7 @@ async def fetch_listing(database: FilmDatabase, film_id: int, region: str) -> Fi
 
 
 async def resolve_listing(
-    database: FilmDatabase, mention: FilmMention, region: str
+    film_database: FilmDatabase, mention: FilmMention, region: str
 ) -> FilmListing | None:
     """Return the listing of the film that `mention` refers to, or None if it is rejected.
 
@@ -53,21 +55,21 @@ async def resolve_listing(
     """
     resolved_mention = await database_sync_to_async(get_resolved_mention)(mention)
     if resolved_mention is None:
-        return await _resolve_and_store(database, mention, region)
+        return await _resolve_and_store(film_database, mention, region)
     film_id = resolved_mention.film_id
     if resolved_mention.is_fresh:
-        return await fetch_listing(database, film_id, region)
+        return await fetch_listing(film_database, film_id, region)
     try:
-        return await _resolve_and_store(database, mention, region)
+        return await _resolve_and_store(film_database, mention, region)
     except FilmDatabaseError as error:
         cached_listing = await database_sync_to_async(_get_cached_listing)(film_id, region)
         return _serve_stale_listing(cached_listing, error)
 
 
 async def _resolve_and_store(
-    database: FilmDatabase, mention: FilmMention, region: str
+    film_database: FilmDatabase, mention: FilmMention, region: str
 ) -> FilmListing | None:
-    details = await resolve_mention(database, mention)
+    details = await resolve_mention(film_database, mention)
     if details is None:
         return None
     listing = await database_sync_to_async(_store_listing)(details, region)

@@ -1,5 +1,8 @@
 from dataclasses import dataclass
 
+MIN_YEAR = 1870
+MAX_YEAR = 2200
+
 
 @dataclass(frozen=True)
 class FilmMention:

@@ -7,7 +7,7 @@ from functools import cache
 from http import HTTPStatus
 from typing import TypeVar
 
-import httpx
+import httpx2
 from django.conf import settings
 from pydantic import BaseModel, ValidationError
 from tenacity import (
@@ -28,7 +28,7 @@ from films.tmdb_responses import (
     PersonSearchResponse,
 )
 
-# The total for one request and its retries. httpx's own timeout applies to each read separately.
+# The total for one request and its retries. httpx2's own timeout applies to each read separately.
 REQUEST_TIMEOUT_SECONDS = 6
 MAX_ATTEMPT_COUNT = 4
 MAX_QUERY_LENGTH = 200
@@ -37,13 +37,13 @@ APPENDED_RESOURCES = "credits,watch/providers,alternative_titles,release_dates"
 BodyT = TypeVar("BodyT", bound=BaseModel)
 
 # Loading the certificates would otherwise block the event loop once per client.
-_get_ssl_context = cache(httpx.create_ssl_context)
+_get_ssl_context = cache(httpx2.create_ssl_context)
 
 
 class TmdbClient:
     """Implements `FilmDatabase`."""
 
-    def __init__(self, http_client: httpx.AsyncClient) -> None:
+    def __init__(self, http_client: httpx2.AsyncClient) -> None:
         self._http_client = http_client
 
     async def search_films(self, title: str, year: int | None = None) -> list[FilmSummary]:
@@ -75,7 +75,7 @@ class TmdbClient:
 @asynccontextmanager
 async def open_film_database() -> AsyncIterator[FilmDatabase]:
     """Yield a client whose connections belong to the running event loop."""
-    async with httpx.AsyncClient(
+    async with httpx2.AsyncClient(
         base_url=settings.TMDB_BASE_URL,
         headers={"Authorization": f"Bearer {settings.TMDB_ACCESS_TOKEN}"},
         verify=_get_ssl_context(),
@@ -85,7 +85,7 @@ async def open_film_database() -> AsyncIterator[FilmDatabase]:
 
 async def download_image(size: str, file_name: str) -> bytes | None:
     """Return the image's content, or None if the image server does not have it."""
-    async with httpx.AsyncClient(
+    async with httpx2.AsyncClient(
         base_url=settings.TMDB_IMAGE_BASE_URL, verify=_get_ssl_context()
     ) as http_client:
         response = await _send_request(http_client, f"{size}/{file_name}")
@@ -104,8 +104,8 @@ def _prepare_query(text: str) -> str:
 
 # The errors below omit their causes, which can quote a query derived from the user's prompt.
 async def _send_request(
-    http_client: httpx.AsyncClient, path: str, parameters: dict[str, str] | None = None
-) -> httpx.Response:
+    http_client: httpx2.AsyncClient, path: str, parameters: dict[str, str] | None = None
+) -> httpx2.Response:
     try:
         async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
             return await _send_with_backoff(http_client, path, parameters)
@@ -113,29 +113,29 @@ async def _send_request(
         raise FilmDatabaseError(
             f"TMDB returned status 429 or disconnected {MAX_ATTEMPT_COUNT} times."
         ) from None
-    except (httpx.HTTPError, TimeoutError) as error:
+    except (httpx2.HTTPError, TimeoutError) as error:
         raise FilmDatabaseError(f"A TMDB request raised {type(error).__name__}.") from None
 
 
 @retry(
     retry=retry_if_result(lambda response: response.status_code == HTTPStatus.TOO_MANY_REQUESTS)
     # The server can close an idle connection at the moment that it is reused.
-    | retry_if_exception_type((httpx.ReadError, httpx.RemoteProtocolError)),
+    | retry_if_exception_type((httpx2.ReadError, httpx2.RemoteProtocolError)),
     wait=wait_exponential(multiplier=0.4) + wait_random(max=0.3),
     stop=stop_after_attempt(MAX_ATTEMPT_COUNT),
 )
 async def _send_with_backoff(
-    http_client: httpx.AsyncClient, path: str, parameters: dict[str, str] | None
-) -> httpx.Response:
+    http_client: httpx2.AsyncClient, path: str, parameters: dict[str, str] | None
+) -> httpx2.Response:
     return await http_client.get(path, params=parameters)
 
 
-def _check_status(response: httpx.Response) -> None:
+def _check_status(response: httpx2.Response) -> None:
     if response.status_code != HTTPStatus.OK:
         raise FilmDatabaseError(f"TMDB returned status {response.status_code}.")
 
 
-def _parse_body(response: httpx.Response, body_type: type[BodyT]) -> BodyT:
+def _parse_body(response: httpx2.Response, body_type: type[BodyT]) -> BodyT:
     _check_status(response)
     try:
         return body_type.model_validate_json(response.content)

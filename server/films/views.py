@@ -46,7 +46,7 @@ class FilmView(APIView):
         query.is_valid(raise_exception=True)
         if not 0 < film_id <= MAX_FILM_ID:
             raise ApiError(ErrorCode.NOT_FOUND)
-        with _report_outage():
+        with _convert_outage_to_api_error():
             listing = async_to_sync(_load_listing)(film_id, query.validated_data["region"])
         if listing is None:
             raise ApiError(ErrorCode.NOT_FOUND)
@@ -70,7 +70,7 @@ class ImageView(APIView):
     )
     def get(self, request: Request, size: str, file_name: str) -> HttpResponse:
         """Return a poster or backdrop. `file_name` is its path without the leading slash."""
-        with _report_outage():
+        with _convert_outage_to_api_error():
             content = fetch_image(size, file_name)
         if not content:
             raise ApiError(ErrorCode.NOT_FOUND)
@@ -81,12 +81,12 @@ class ImageView(APIView):
 
 
 async def _load_listing(film_id: int, region: str) -> FilmListing | None:
-    async with open_film_database() as database:
-        return await fetch_listing(database, film_id, region)
+    async with open_film_database() as film_database:
+        return await fetch_listing(film_database, film_id, region)
 
 
 @contextmanager
-def _report_outage() -> Iterator[None]:
+def _convert_outage_to_api_error() -> Iterator[None]:
     try:
         yield
     except FilmDatabaseError as error:

@@ -1,12 +1,10 @@
 """A language model behind the Chat Completions protocol."""
 
-import ssl
 from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import asynccontextmanager
-from functools import cache
 
 from django.conf import settings
-from openai import APIStatusError, AsyncOpenAI, DefaultAsyncHttpxClient, OpenAIError
+from openai import APIStatusError, AsyncOpenAI, OpenAIError
 from openai.resources.chat import AsyncCompletions
 from openai.types.chat import ChatCompletionChunk
 from openai.types.shared_params import ResponseFormatJSONSchema
@@ -44,9 +42,6 @@ RESPONSE_FORMAT: ResponseFormatJSONSchema = {
     },
 }
 
-# Loading the certificate authorities takes tens of milliseconds, so searches share one context.
-_get_ssl_context = cache(ssl.create_default_context)
-
 
 class ChatCompletionsModel:
     def __init__(self, completions: AsyncCompletions) -> None:
@@ -83,7 +78,6 @@ async def open_language_model() -> AsyncIterator[LanguageModel]:
         # The pipeline owns the retry and the deadline.
         max_retries=0,
         timeout=None,
-        http_client=DefaultAsyncHttpxClient(verify=_get_ssl_context()),
     ) as client:
         yield ChatCompletionsModel(client.chat.completions)
 

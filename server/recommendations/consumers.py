@@ -7,7 +7,7 @@ from accounts.tokens import authenticate_token
 from core.errors import ApiError, ErrorCode
 from core.subscriptions import Credentials, SubscriptionConsumer
 from recommendations.callers import Caller
-from recommendations.notifications import get_progress_group_name, read_progress
+from recommendations.progress import get_progress_group_name, read_progress
 
 
 class SearchProgressConsumer(SubscriptionConsumer):

@@ -9,10 +9,10 @@ PREFIX_LENGTH = 2
 
 
 def find_named_directors(directors: Collection[str], prompt: str) -> set[str]:
-    """Return the `directors` that `is_name_in_text` finds in `prompt`.
+    """Return the `directors` that `prompt` names. The result only orders the avoided titles.
 
-    A match requires a word of the name and a word of the prompt that start alike. Testing that
-    first skips the full comparison, which is several times slower, for most names.
+    `is_name_in_text` is too slow for thousands of names, so it runs only for a name that has a
+    word that starts like a word of the prompt. This can miss a two-letter surname.
     """
     prompt_prefixes, *director_prefixes = _list_word_prefixes([prompt, *directors])
     return {

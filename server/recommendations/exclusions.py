@@ -2,14 +2,15 @@
 
 from dataclasses import dataclass
 
+from django.db.models import QuerySet
+
 from films.mentions import FilmMention
 from films.models import Film
 from recommendations.directors import find_named_directors
 from recommendations.model_request import MAX_AVOIDED_FILM_COUNT
 from recommendations.models import Recommendation, Search
+from watchlist.models import WatchlistItem
 from watchlist.selectors import get_watched_items
-
-MENTION_COLUMNS = ("film_id", "title", "year", "director")
 
 
 @dataclass(frozen=True)
@@ -22,18 +23,17 @@ class Exclusions:
 
 def load_exclusions(search: Search, requested_film_ids: list[int]) -> Exclusions:
     """Combine `requested_film_ids` with the films that the search's account has watched."""
-    watched_items = get_watched_items(search.user_id) if search.user_id else None
-    rows = [] if watched_items is None else list(watched_items.values_list(*MENTION_COLUMNS))
-    watched_ids = [film_id for film_id, *_ in rows]
-    other_films = Film.objects.filter(film_id__in=set(requested_film_ids) - set(watched_ids))
-    rows += other_films.values_list(*MENTION_COLUMNS)
-
-    mentions_by_id = {film_id: FilmMention(*fields) for film_id, *fields in rows}
-    film_ids = [*requested_film_ids, *watched_ids]
-    ordered_mentions = {
-        film_id: mentions_by_id[film_id] for film_id in film_ids if film_id in mentions_by_id
-    }
+    watched = _load_mentions(get_watched_items(search.user_id)) if search.user_id else {}
+    other_ids = set(requested_film_ids) - watched.keys()
+    mentions = watched | _load_mentions(Film.objects.filter(film_id__in=other_ids))
+    film_ids = [*requested_film_ids, *watched]
+    ordered_mentions = {film_id: mentions[film_id] for film_id in film_ids if film_id in mentions}
     return Exclusions(frozenset(film_ids), _prioritize_mentions(search, ordered_mentions))
+
+
+def _load_mentions(films: QuerySet[Film] | QuerySet[WatchlistItem]) -> dict[int, FilmMention]:
+    rows = films.values_list("film_id", "title", "year", "director")
+    return {film_id: FilmMention(title, year, director) for film_id, title, year, director in rows}
 
 
 def _prioritize_mentions(search: Search, mentions: dict[int, FilmMention]) -> list[FilmMention]:

@@ -64,7 +64,7 @@ def fail_search(search: Search, error_code: ErrorCode) -> None:
         refund_search(search.usage_counter_ids)
 
 
-def fail_overdue_searches() -> None:
+def fail_timed_out_searches() -> None:
     for search in get_pending_searches().filter(created_at__lt=timezone.now() - SEARCH_TIMEOUT):
         fail_search(search, ErrorCode.TIMEOUT)
 

@@ -6,9 +6,9 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
+from core import text_limits
 from films.models import Film
 from recommendations.prompts import MAX_PROMPT_LENGTH
-from watchlist import limits
 
 SEARCH_TIMEOUT = timedelta(seconds=55)
 
@@ -57,10 +57,10 @@ class Recommendation(models.Model):
     search = models.ForeignKey(Search, models.CASCADE, related_name="recommendations")
     rank = models.PositiveSmallIntegerField()
     film = models.ForeignKey(Film, models.CASCADE, related_name="+")
-    why_it_fits = models.CharField(max_length=limits.MAX_WHY_IT_FITS_LENGTH)
-    influences = ArrayField(models.CharField(max_length=limits.MAX_INFLUENCE_LENGTH))
-    movement = models.CharField(max_length=limits.MAX_MOVEMENT_LENGTH, blank=True)
-    connection = models.CharField(max_length=limits.MAX_CONNECTION_LENGTH, blank=True)
+    why_it_fits = models.CharField(max_length=text_limits.MAX_WHY_IT_FITS_LENGTH)
+    influences = ArrayField(models.CharField(max_length=text_limits.MAX_INFLUENCE_LENGTH))
+    movement = models.CharField(max_length=text_limits.MAX_MOVEMENT_LENGTH, blank=True)
+    connection = models.CharField(max_length=text_limits.MAX_CONNECTION_LENGTH, blank=True)
 
     class Meta:
         constraints = [

@@ -67,15 +67,15 @@ class Pipeline:
 
     async def _run_round(self) -> int:
         """Call the model, again if the search's retry is unused. Return the suggestion count."""
-        try:
-            return await self._verify_reply()
-        except (TimeoutError, LanguageModelError) as error:
-            logger.warning("A model call failed: %r", error)
-            if self._has_retried:
-                raise
-        self._has_retried = True
-        await asyncio.sleep(RETRY_DELAY_SECONDS)
-        return await self._run_round()
+        while True:
+            try:
+                return await self._verify_reply()
+            except (TimeoutError, LanguageModelError) as error:
+                logger.warning("A model call failed: %r", error)
+                if self._has_retried:
+                    raise
+            self._has_retried = True
+            await asyncio.sleep(RETRY_DELAY_SECONDS)
 
     async def _verify_reply(self) -> int:
         request = await self._build_request()

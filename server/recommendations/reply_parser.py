@@ -30,8 +30,10 @@ class ReplyParser:
     def parse_chunk(self, chunk: str) -> list[Suggestion]:
         """Return the valid items that `chunk` completes."""
         self._buffer += chunk
+        if "}" not in chunk:
+            return []
         suggestions = []
-        while "}" in chunk and (item := self._pop_complete_item()):
+        while item := self._pop_complete_item():
             with suppress(ValidationError):
                 suggestions.append(Suggestion.model_validate(item))
         return suggestions

@@ -3,14 +3,15 @@
 import logging
 import time
 
-from django.db import OperationalError, connection
+from django.db import OperationalError
 from kombu.exceptions import OperationalError as BrokerError
 
+from core.connections import release_connection
 from core.errors import ApiError, ErrorCode
 from recommendations.callers import Caller
+from recommendations.completion import RECONNECT_DELAY_SECONDS, wait_for_completion
 from recommendations.lifecycle import SearchParameters, fail_search, get_or_create_search
 from recommendations.models import Search
-from recommendations.notifications import RECONNECT_DELAY_SECONDS, wait_for_completion
 from recommendations.results import SearchResult, load_results
 from recommendations.tasks import process_search
 
@@ -24,7 +25,7 @@ MIN_WAIT_SECONDS = 0.01
 def run_search(caller: Caller, address_hash: str, parameters: SearchParameters) -> SearchResult:
     """Return the verified films, or raise the `ApiError` that the search failed with."""
     search, is_created = get_or_create_search(caller, address_hash, parameters)
-    connection.close()
+    release_connection()
     if is_created:
         _enqueue_search(search, parameters.excluded_film_ids)
     try:
@@ -59,5 +60,4 @@ def _wait_until_finished(search: Search) -> None:
         except OperationalError:
             # The worker stores the outcome once PostgreSQL is back, so the wait continues.
             time.sleep(RECONNECT_DELAY_SECONDS)
-        # Returns the connection to the pool for the duration of the next wait.
-        connection.close()
+        release_connection()

@@ -6,8 +6,8 @@ from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, Field, field_validator
 
-from films.mentions import FilmMention
-from watchlist import limits
+from core import text_limits
+from films.mentions import MAX_YEAR, MIN_YEAR, FilmMention
 
 MAX_IDENTITY_LENGTH = 300
 MAX_WORD_LENGTH = 40
@@ -46,7 +46,7 @@ class FilmIdentity(BaseModel):
 
     title: Annotated[RequiredText, Field(max_length=MAX_IDENTITY_LENGTH)]
     # The lower bound also rejects a year whose last digits have not arrived.
-    year: Annotated[int, Field(ge=1870, le=2200)]
+    year: Annotated[int, Field(ge=MIN_YEAR, le=MAX_YEAR)]
     director: Annotated[RequiredText, Field(max_length=MAX_IDENTITY_LENGTH)]
 
     @property
@@ -55,13 +55,13 @@ class FilmIdentity(BaseModel):
 
 
 class Suggestion(FilmIdentity):
-    why_it_fits: Annotated[RequiredText, _limit_length(limits.MAX_WHY_IT_FITS_LENGTH)]
-    influences: list[Annotated[Text, _limit_length(limits.MAX_INFLUENCE_LENGTH)]]
-    movement: Annotated[Text, _limit_length(limits.MAX_MOVEMENT_LENGTH)]
-    connection: Annotated[Text, _limit_length(limits.MAX_CONNECTION_LENGTH)]
+    why_it_fits: Annotated[RequiredText, _limit_length(text_limits.MAX_WHY_IT_FITS_LENGTH)]
+    influences: list[Annotated[Text, _limit_length(text_limits.MAX_INFLUENCE_LENGTH)]]
+    movement: Annotated[Text, _limit_length(text_limits.MAX_MOVEMENT_LENGTH)]
+    connection: Annotated[Text, _limit_length(text_limits.MAX_CONNECTION_LENGTH)]
 
     @field_validator("influences")
     @classmethod
     def limit_influences(cls, influences: list[str]) -> list[str]:
         unique_influences = dict.fromkeys(influence for influence in influences if influence)
-        return list(unique_influences)[: limits.MAX_INFLUENCE_COUNT]
+        return list(unique_influences)[: text_limits.MAX_INFLUENCE_COUNT]

@@ -3,15 +3,17 @@ import traceback
 from functools import partial
 
 from celery import shared_task
-from django.db import OperationalError, connection
+from django.db import OperationalError
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
 
+from core.connections import release_connection
 from core.errors import ApiError, ErrorCode
 from recommendations import history, lifecycle, usage
+from recommendations.completion import notify_completion
 from recommendations.exclusions import load_exclusions
 from recommendations.models import SEARCH_TIMEOUT, Search
-from recommendations.notifications import notify_completion, publish_progress
 from recommendations.pipeline import Pipeline
+from recommendations.progress import publish_progress
 from recommendations.results import SearchItem
 from recommendations.runtime import worker_runtime
 from recommendations.verifier import Verifier
@@ -25,9 +27,11 @@ retry_on_database_outage = retry(
     retry=retry_if_exception_type(OperationalError),
     stop=stop_after_delay(SEARCH_TIMEOUT),
     wait=wait_fixed(0.5),
-    after=lambda _: connection.close(),
+    after=lambda _: release_connection(),
     reraise=True,
 )
+_complete_search = retry_on_database_outage(lifecycle.complete_search)
+_fail_search = retry_on_database_outage(lifecycle.fail_search)
 
 
 @shared_task
@@ -37,17 +41,17 @@ def process_search(search_id: str, excluded_film_ids: list[int]) -> None:
         return
     try:
         items = _find_items(search, excluded_film_ids)
-        retry_on_database_outage(lifecycle.complete_search)(search, items)
+        _complete_search(search, items)
     except Exception as error:  # noqa: BLE001 - no failure may leave the search pending
-        retry_on_database_outage(lifecycle.fail_search)(search, _classify_failure(error))
+        _fail_search(search, _classify_failure(error))
     notify_completion(search)
     if search.user_id:
         history.trim_history(search.user_id)
 
 
 @shared_task
-def expire_abandoned_searches() -> None:
-    lifecycle.fail_overdue_searches()
+def fail_timed_out_searches() -> None:
+    lifecycle.fail_timed_out_searches()
 
 
 @shared_task
@@ -63,9 +67,8 @@ def _load_pending_search(search_id: str) -> Search | None:
 
 def _find_items(search: Search, excluded_film_ids: list[int]) -> list[SearchItem]:
     exclusions = load_exclusions(search, excluded_film_ids)
-    # Returns the connection to the pool for the duration of the model calls.
-    connection.close()
-    verifier = Verifier(worker_runtime.database, search.region, exclusions.film_ids)
+    release_connection()
+    verifier = Verifier(worker_runtime.film_database, search.region, exclusions.film_ids)
     on_progress = partial(publish_progress, search)
     pipeline = Pipeline(
         worker_runtime.model, verifier, search.prompt, exclusions.mentions, on_progress

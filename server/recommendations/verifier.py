@@ -2,7 +2,6 @@
 
 import asyncio
 import logging
-from contextlib import suppress
 
 from django.db import OperationalError
 
@@ -19,12 +18,12 @@ logger = logging.getLogger(__name__)
 
 class Verifier:
     def __init__(
-        self, database: FilmDatabase, region: str, excluded_film_ids: frozenset[int]
+        self, film_database: FilmDatabase, region: str, excluded_film_ids: frozenset[int]
     ) -> None:
         self.items: list[SearchItem] = []
         self.rejected_mentions: list[FilmMention] = []
         self.lookup_failure_count = 0
-        self._database = database
+        self._film_database = film_database
         self._region = region
         self._excluded_film_ids = set(excluded_film_ids)
         self._lookups: dict[FilmMention, asyncio.Task[FilmListing | None]] = {}
@@ -33,7 +32,7 @@ class Verifier:
     def start_lookup(self, mention: FilmMention) -> asyncio.Task[FilmListing | None]:
         """Resolve `mention` in the background, at most once per search."""
         if mention not in self._lookups:
-            lookup = resolve_listing(self._database, mention, self._region)
+            lookup = resolve_listing(self._film_database, mention, self._region)
             self._lookups[mention] = asyncio.create_task(lookup)
         return self._lookups[mention]
 
@@ -72,10 +71,7 @@ class Verifier:
         for mention in self.rejected_mentions:
             director = mention.director
             if director not in self._filmographies and is_name_in_text(director, prompt):
-                # Without candidates the model still answers from its own knowledge.
-                with suppress(FilmDatabaseError):
-                    films = await fetch_filmography(self._database, director)
-                    self._filmographies[director] = films
+                self._filmographies[director] = await self._fetch_filmography(director)
         candidates = {
             film.film_id: FilmMention(film.title, film.year, director)
             for director, films in self._filmographies.items()
@@ -83,3 +79,11 @@ class Verifier:
             if film.film_id not in self._excluded_film_ids
         }
         return list(candidates.values())
+
+    async def _fetch_filmography(self, director: str) -> list[FilmSummary]:
+        try:
+            return await fetch_filmography(self._film_database, director)
+        except FilmDatabaseError:
+            # Without candidates the model still answers from its own knowledge.
+            self.lookup_failure_count += 1
+            return []

@@ -4,8 +4,9 @@ from functools import partial
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from django.db import connection, transaction
+from django.db import transaction
 
+from core.connections import release_connection
 from core.subscriptions import publish_message
 
 
@@ -18,5 +19,5 @@ def notify_devices_on_commit(user_id: UUID) -> None:
 
 
 def _notify_devices(user_id: UUID) -> None:
-    connection.close()  # Returns the connection to the pool before waiting for Redis.
+    release_connection()
     async_to_sync(publish_message)(build_group_name(user_id), {"type": "changed"})

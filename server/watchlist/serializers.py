@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 from rest_framework import serializers
 
+from core import text_limits
 from watchlist import limits
 from watchlist.models import WatchlistItem
 from watchlist.selectors import WatchlistPage
@@ -24,13 +25,15 @@ class TimestampField(serializers.DateTimeField):
 
 
 class RecommendationTextSerializer(serializers.Serializer[object]):
-    why_it_fits = serializers.CharField(max_length=limits.MAX_WHY_IT_FITS_LENGTH)
+    why_it_fits = serializers.CharField(max_length=text_limits.MAX_WHY_IT_FITS_LENGTH)
     influences = serializers.ListField(
-        child=serializers.CharField(max_length=limits.MAX_INFLUENCE_LENGTH),
-        max_length=limits.MAX_INFLUENCE_COUNT,
+        child=serializers.CharField(max_length=text_limits.MAX_INFLUENCE_LENGTH),
+        max_length=text_limits.MAX_INFLUENCE_COUNT,
     )
-    movement = serializers.CharField(max_length=limits.MAX_MOVEMENT_LENGTH, allow_blank=True)
-    connection = serializers.CharField(max_length=limits.MAX_CONNECTION_LENGTH, allow_blank=True)
+    movement = serializers.CharField(max_length=text_limits.MAX_MOVEMENT_LENGTH, allow_blank=True)
+    connection = serializers.CharField(
+        max_length=text_limits.MAX_CONNECTION_LENGTH, allow_blank=True
+    )
 
 
 class WatchlistVersionSerializer(serializers.Serializer[WatchlistItem]):

@@ -14,7 +14,8 @@ from watchlist.models import WatchlistItem
 
 logger = logging.getLogger(__name__)
 
-MAX_REFRESH_COUNT = 2000
+# A run delays the worker's shutdown, so it is kept short.
+MAX_REFRESH_COUNT = 100
 REQUEST_INTERVAL_SECONDS = 0.25
 
 
@@ -32,9 +33,9 @@ def refresh_saved_films() -> None:
 
 
 async def _refresh_stale_films() -> None:
-    async with open_film_database() as database:
+    async with open_film_database() as film_database:
         for film_id in await database_sync_to_async(_get_stale_film_ids)():
-            if details := await database.fetch_film(film_id):
+            if details := await film_database.fetch_film(film_id):
                 await database_sync_to_async(store_film)(details)
             await asyncio.sleep(REQUEST_INTERVAL_SECONDS)
 

@@ -33,7 +33,7 @@ def verify_wrong_code():
     return verify_code(next(code for code in candidates if code not in sent_text))
 
 
-def use_attempts(attempt_count):
+def submit_wrong_codes(attempt_count):
     return [verify_wrong_code() for _ in range(attempt_count)]
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.sign_in import receive_code, request_code, use_attempts, verify_code
+from tests.accounts.sign_in import receive_code, request_code, submit_wrong_codes, verify_code
 from tests.core.responses import read_error
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -26,20 +26,20 @@ def test_sign_in_consumes_every_outstanding_code(clock):
 
 def test_outstanding_codes_share_the_five_attempts(clock):
     receive_code()
-    use_attempts(3)
+    submit_wrong_codes(3)
     clock.shift(61)
     second_code = receive_code()
-    use_attempts(2)
+    submit_wrong_codes(2)
 
     assert read_error(verify_code(second_code)) == (429, "code_locked")
 
 
 def test_lockout_continues_after_the_first_code_expires(clock):
     receive_code()
-    use_attempts(4)
+    submit_wrong_codes(4)
     clock.shift(590)
     second_code = receive_code()
-    use_attempts(1)
+    submit_wrong_codes(1)
     clock.shift(20)
 
     assert read_error(verify_code(second_code)) == (429, "code_locked")
@@ -47,14 +47,14 @@ def test_lockout_continues_after_the_first_code_expires(clock):
 
 def test_lockout_does_not_shorten_the_resend_interval():
     receive_code()
-    use_attempts(5)
+    submit_wrong_codes(5)
 
     assert read_error(request_code()) == (429, "resend_too_soon")
 
 
 def test_code_requested_after_a_lockout_revokes_the_locked_code(clock):
     locked_code = receive_code()
-    use_attempts(5)
+    submit_wrong_codes(5)
     clock.shift(61)
     new_code = receive_code()
 
@@ -64,8 +64,8 @@ def test_code_requested_after_a_lockout_revokes_the_locked_code(clock):
 
 def test_code_requested_after_a_lockout_has_five_new_attempts(clock):
     receive_code()
-    use_attempts(5)
+    submit_wrong_codes(5)
     clock.shift(61)
     receive_code()
 
-    assert [response.status_code for response in use_attempts(6)] == [400] * 5 + [429]
+    assert [response.status_code for response in submit_wrong_codes(6)] == [400] * 5 + [429]

@@ -8,7 +8,13 @@ from aiosmtpd.controller import Controller
 from django.db import connection
 from django.test import override_settings
 
-from tests.accounts.sign_in import EMAIL, receive_code, request_code, use_attempts, verify_code
+from tests.accounts.sign_in import (
+    EMAIL,
+    receive_code,
+    request_code,
+    submit_wrong_codes,
+    verify_code,
+)
 from tests.core.responses import read_error
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -91,7 +97,7 @@ def test_failed_resend_keeps_the_earlier_code_valid(clock, closed_port):
 
 def test_failed_resend_does_not_end_a_lockout(clock, closed_port):
     code = receive_code()
-    use_attempts(5)
+    submit_wrong_codes(5)
     clock.shift(61)
     request_code_over_smtp(closed_port)
 

@@ -13,7 +13,7 @@ from tests.accounts.sign_in import (
     read_last_code,
     receive_code,
     sign_in,
-    use_attempts,
+    submit_wrong_codes,
     verify_code,
     verify_wrong_code,
 )
@@ -85,8 +85,9 @@ def test_code_expires_after_10_minutes(clock):
 
 def test_code_does_not_sign_in_another_email():
     code = receive_code("other@example.com")
+    receive_code(EMAIL)
 
-    assert verify_code(code, EMAIL).status_code == 400
+    assert read_error(verify_code(code, EMAIL)) == (400, "wrong_code")
 
 
 def test_concurrent_uses_of_one_code_sign_in_once():
@@ -115,7 +116,7 @@ def test_errors_are_the_same_with_and_without_an_account(account_emails):
 def test_five_wrong_attempts_answer_400_and_the_sixth_429():
     receive_code()
 
-    errors = [read_error(response) for response in use_attempts(6)]
+    errors = [read_error(response) for response in submit_wrong_codes(6)]
 
     assert errors == [(400, "wrong_code")] * 5 + [(429, "code_locked")]
 
@@ -131,14 +132,14 @@ def test_concurrent_wrong_attempts_are_limited_to_five():
 
 def test_correct_code_is_accepted_after_four_wrong_attempts():
     code = receive_code()
-    use_attempts(4)
+    submit_wrong_codes(4)
 
     assert verify_code(code).status_code == 200
 
 
 def test_correct_code_is_refused_after_five_wrong_attempts():
     code = receive_code()
-    use_attempts(5)
+    submit_wrong_codes(5)
 
     assert read_error(verify_code(code)) == (429, "code_locked")
 

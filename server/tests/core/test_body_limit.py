@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 import pytest
 from asgiref.testing import ApplicationCommunicator
 
@@ -19,14 +19,14 @@ def build_body(byte_count):
 
 
 async def stream_body(byte_count):
-    """Yield the body in chunks, which makes httpx omit Content-Length."""
+    """Yield the body in chunks, which makes httpx2 omit Content-Length."""
     body = build_body(byte_count)
     for offset in range(0, byte_count, CHUNK_BYTE_COUNT):
         yield body[offset : offset + CHUNK_BYTE_COUNT]
 
 
 async def post_content(content):
-    async with httpx.AsyncClient(transport=httpx.ASGITransport(application)) as client:
+    async with httpx2.AsyncClient(transport=httpx2.ASGITransport(application)) as client:
         return await client.post(
             "http://testserver/auth/verify",
             content=content,

@@ -48,6 +48,12 @@ def test_missing_required_variable_is_named(name):
     assert f"Set the {name} environment variable" in result.stderr.splitlines()[-1]
 
 
+def test_empty_required_variable_is_named():
+    result = run_command(["check"], {**REQUIRED_VARIABLES, "REDIS_URL": ""})
+
+    assert "Set the REDIS_URL environment variable" in result.stderr
+
+
 def test_trusted_proxy_count_enables_the_forwarded_headers():
     result = run_command(["diffsettings"], {**REQUIRED_VARIABLES, "TRUSTED_PROXY_COUNT": "2"})
 

@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 import pytest
 
 from dev.catalog.loader import load_catalog
@@ -47,8 +47,8 @@ def fake_app(fake_state):
 @pytest.fixture
 async def fake_client(fake_app, fake_state):
     fake_state.reset_all()
-    async with httpx.AsyncClient(
-        transport=httpx.ASGITransport(fake_app),
+    async with httpx2.AsyncClient(
+        transport=httpx2.ASGITransport(fake_app),
         base_url="http://fakes.invalid",
         headers={"Authorization": "Bearer any-token"},
     ) as client:

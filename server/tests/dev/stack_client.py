@@ -4,7 +4,7 @@ import secrets
 import uuid
 from typing import NamedTuple
 
-import httpx
+import httpx2
 
 from dev.stack.environment import read_configuration
 from dev.stack.runner import build_temporary_options, run_stack
@@ -20,7 +20,7 @@ def run_temporary_stack(output=None):
 
 
 def configure_fake(stack, name, **settings):
-    httpx.put(f"{stack.fakes_url}/control/{name}", json=settings).raise_for_status()
+    httpx2.put(f"{stack.fakes_url}/control/{name}", json=settings).raise_for_status()
 
 
 def create_guest_headers():
@@ -31,11 +31,11 @@ def create_guest_headers():
 
 def post_json(stack, path, body, token=None):
     headers = create_guest_headers() | ({"Authorization": f"Bearer {token}"} if token else {})
-    return httpx.post(f"{stack.api_url}{path}", json=body, headers=headers, timeout=60)
+    return httpx2.post(f"{stack.api_url}{path}", json=body, headers=headers, timeout=60)
 
 
 def sign_in(stack, email):
     post_json(stack, "/auth/code", {"email": email}).raise_for_status()
-    code = httpx.get(f"{stack.fakes_url}/control/codes/{email}").json()["code"]
+    code = httpx2.get(f"{stack.fakes_url}/control/codes/{email}").json()["code"]
     response = post_json(stack, "/auth/verify", {"email": email, "code": code})
     return Session(code, response.json()["token"])

@@ -2,10 +2,10 @@ from collections import Counter
 
 import pytest
 
+from core.text_limits import MAX_INFLUENCE_COUNT, MAX_INFLUENCE_LENGTH, MAX_MOVEMENT_LENGTH
 from dev.artwork.render import PALETTE_NAMES, SCENE_NAMES
 from dev.catalog.loader import load_catalog
 from dev.recommender.vocabulary import load_synonyms
-from watchlist.limits import MAX_INFLUENCE_COUNT, MAX_INFLUENCE_LENGTH, MAX_MOVEMENT_LENGTH
 
 
 def get_us_offers(film):

@@ -2,8 +2,8 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from core.text_limits import MAX_CONNECTION_LENGTH, MAX_WHY_IT_FITS_LENGTH
 from dev.recommender.phrases import build_noun_phrase, describe_film, describe_similarity
-from watchlist.limits import MAX_CONNECTION_LENGTH, MAX_WHY_IT_FITS_LENGTH
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 import pytest
 
 from films import tmdb
@@ -7,15 +7,15 @@ from tests.films.tmdb_server import MockTmdbServer
 
 
 @pytest.fixture
-def database():
+def film_database():
     return InMemoryFilmDatabase()
 
 
 @pytest.fixture
 def tmdb_server(monkeypatch):
-    """Route every httpx request to a mock, and record backoff delays instead of sleeping."""
+    """Route every httpx2 request to a mock, and record backoff delays instead of sleeping."""
     server = MockTmdbServer()
-    monkeypatch.setattr(httpx.AsyncHTTPTransport, "handle_async_request", server.handle_request)
+    monkeypatch.setattr(httpx2.AsyncHTTPTransport, "handle_async_request", server.handle_request)
     monkeypatch.setattr(tmdb._send_with_backoff.retry, "sleep", server.record_delay)  # noqa: SLF001
     return server
 

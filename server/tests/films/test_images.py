@@ -1,16 +1,15 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
 from threading import Barrier
 from unittest.mock import patch
 
-import httpx
+import httpx2
 import pytest
 from botocore.exceptions import ClientError
 from django.core.files.storage import FileSystemStorage
-from django.db import connection, connections
+from django.db import connections
 
 from films.images import fetch_image
 from films.models import StoredImage
+from tests.core.concurrency import run_concurrently
 from tests.films.factories import FilmFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -127,17 +126,12 @@ def test_concurrent_first_requests_store_one_file(tmdb_server, poster_file):
 
     async def respond_to_all_at_once():
         barrier.wait()
-        return httpx.Response(200, **IMAGE_RESPONSE)
-
-    def fetch_poster():
-        with closing(connection):
-            return fetch_image("w342", "poster.jpg")
+        return httpx2.Response(200, **IMAGE_RESPONSE)
 
     tmdb_server.handlers_by_path[POSTER_URL] = respond_to_all_at_once
-    with ThreadPoolExecutor(barrier.parties) as executor:
-        futures = [executor.submit(fetch_poster) for _ in range(barrier.parties)]
+    contents = run_concurrently([lambda: fetch_image("w342", "poster.jpg")] * barrier.parties)
 
-    assert {future.result() for future in futures} == {CONTENT}
+    assert set(contents) == {CONTENT}
     assert [file.read_bytes() for file in poster_file.parent.iterdir()] == [CONTENT]
 
 
@@ -147,7 +141,7 @@ def test_no_database_connection_is_held_during_the_download(client, tmdb_server)
 
     async def record_connection():
         connections_during_download.append(request_connection.connection)
-        return httpx.Response(200, **IMAGE_RESPONSE)
+        return httpx2.Response(200, **IMAGE_RESPONSE)
 
     tmdb_server.handlers_by_path[POSTER_URL] = record_connection
     client.get(POSTER_URL)

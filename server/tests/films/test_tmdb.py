@@ -2,7 +2,7 @@ import asyncio
 import traceback
 from unittest.mock import AsyncMock
 
-import httpx
+import httpx2
 import pytest
 
 from films import tmdb
@@ -13,8 +13,8 @@ from tests.films.tmdb_server import build_movie_body
 @pytest.fixture
 async def tmdb_client(tmdb_server):
     tmdb_server.set_response("/3/search/movie", json={"results": []})
-    async with tmdb.open_film_database() as database:
-        yield database
+    async with tmdb.open_film_database() as film_database:
+        yield film_database
 
 
 async def test_access_token_is_sent_as_bearer_header(tmdb_client, tmdb_server):
@@ -77,7 +77,7 @@ async def test_rate_limited_request_succeeds_after_growing_delays(tmdb_client, t
     statuses = iter([429, 429, 200])
 
     async def respond():
-        return httpx.Response(next(statuses), json=build_movie_body())
+        return httpx2.Response(next(statuses), json=build_movie_body())
 
     tmdb_server.handlers_by_path["/3/movie/1"] = respond
 
@@ -89,7 +89,7 @@ async def test_rate_limited_request_succeeds_after_growing_delays(tmdb_client, t
 
 
 async def test_request_on_a_closed_connection_is_repeated(tmdb_client, tmdb_server):
-    outcomes = [httpx.RemoteProtocolError("closed"), httpx.Response(200, json=build_movie_body())]
+    outcomes = [httpx2.RemoteProtocolError("closed"), httpx2.Response(200, json=build_movie_body())]
     tmdb_server.handlers_by_path["/3/movie/1"] = AsyncMock(side_effect=outcomes)
 
     assert (await tmdb_client.fetch_film(1)).title == "Tokyo Story"
@@ -115,7 +115,7 @@ async def test_network_error_traceback_omits_the_query(tmdb_client, tmdb_server)
     title = "Confidential"
 
     async def raise_network_error():
-        raise httpx.ConnectError(title)
+        raise httpx2.ConnectError(title)
 
     tmdb_server.handlers_by_path["/3/search/movie"] = raise_network_error
 

@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 
 
 class MockTmdbServer:
@@ -11,14 +11,14 @@ class MockTmdbServer:
 
     def set_response(self, path, status=200, **content):
         async def respond():
-            return httpx.Response(status, **content)
+            return httpx2.Response(status, **content)
 
         self.handlers_by_path[path] = respond
 
     async def handle_request(self, request):
         self.requests.append(request)
         handler = self.handlers_by_path.get(request.url.path)
-        return await handler() if handler else httpx.Response(404, json={"status_code": 34})
+        return await handler() if handler else httpx2.Response(404, json={"status_code": 34})
 
     async def record_delay(self, seconds):
         self.backoff_delays.append(seconds)

@@ -94,5 +94,9 @@ async def test_instructions_state_the_current_date(time_machine):
     assert "Today is 2027-03-01." in (await capture_messages())["system"]
 
 
+async def test_instructions_make_explicit_constraints_binding():
+    assert "Explicit constraints are binding" in (await capture_messages())["system"]
+
+
 def test_response_schema_has_the_fields_of_a_suggestion_in_order():
     assert ITEM_SCHEMA["required"] == list(Suggestion.model_fields)

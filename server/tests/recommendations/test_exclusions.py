@@ -2,7 +2,9 @@ import json
 
 import pytest
 
+from films.database import FilmDatabaseError
 from recommendations.model_request import serialize_request
+from tests.core.responses import read_error
 from tests.films.factories import FilmFactory
 from tests.recommendations.client import get_titles, post_search
 from tests.recommendations.fakes import FULL_REPLY, YI_YI, build_item, build_reply
@@ -123,3 +125,17 @@ def test_director_absent_from_the_prompt_gives_no_candidates(guest_client, model
     post_search(guest_client, prompt="slow space films", excludeFilmIds=[tarkovsky_ids["Solaris"]])
 
     assert model.requests[1].candidates == []
+
+
+def test_outage_while_listing_candidates_is_not_no_matches(
+    guest_client, model, film_database, tarkovsky_ids
+):
+    model.replies = [build_reply(build_item("Solaris", 1972, TARKOVSKY))]
+    post_search(guest_client)
+    film_database.error = FilmDatabaseError()
+
+    response = post_search(
+        guest_client, prompt=UNSEEN_PROMPT, excludeFilmIds=[tarkovsky_ids["Solaris"]]
+    )
+
+    assert read_error(response) == (503, "model_unavailable")

@@ -6,7 +6,7 @@ from django.utils import timezone
 from core.errors import ErrorCode
 from recommendations.lifecycle import complete_search, fail_search
 from recommendations.models import Search, UsageCounter
-from recommendations.tasks import delete_expired_search_data, expire_abandoned_searches
+from recommendations.tasks import delete_expired_search_data, fail_timed_out_searches
 from tests.recommendations.factories import SearchFactory, UsageCounterFactory
 
 pytestmark = pytest.mark.django_db
@@ -45,7 +45,7 @@ def test_late_result_does_not_complete_a_failed_search():
 def test_pending_search_expires_after_its_deadline(age_seconds, expected_status):
     create_pending_search(created_at=get_past_time(seconds=age_seconds))
 
-    expire_abandoned_searches()
+    fail_timed_out_searches()
 
     assert Search.objects.get().status == expected_status
 

@@ -3,7 +3,7 @@ import uuid
 import pytest
 
 from accounts.tokens import issue_token
-from recommendations.notifications import publish_progress
+from recommendations.progress import publish_progress
 from recommendations.results import load_results
 from tests.accounts.factories import UserFactory
 from tests.core.sockets import open_socket, receive_close_code, receive_message

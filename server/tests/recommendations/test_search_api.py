@@ -1,10 +1,13 @@
 import uuid
+from unittest.mock import DEFAULT, Mock
 
 import pytest
 from channels.db import database_sync_to_async
+from django.db import OperationalError
 
 from accounts.services import delete_account
 from films.database import Offers
+from recommendations import lifecycle
 from tests.accounts.clients import create_client
 from tests.core.concurrency import run_concurrently
 from tests.core.responses import read_error
@@ -114,3 +117,10 @@ def test_account_deletion_ends_its_running_search(user, user_client, model):
     model.replies = [[database_sync_to_async(lambda: delete_account(user.id)), FULL_REPLY]]
 
     assert read_error(post_search(user_client)) == (404, "not_found")
+
+
+def test_result_is_stored_after_a_brief_database_outage(guest_client, monkeypatch):
+    failing_once = Mock(wraps=lifecycle.save_items, side_effect=[OperationalError, DEFAULT])
+    monkeypatch.setattr(lifecycle, "save_items", failing_once)
+
+    assert len(get_titles(post_search(guest_client))) == 3

@@ -109,7 +109,7 @@ def test_undo_restores_the_complete_item(user_client):
     assert restored_item == {**original_item, "updated_at": build_timestamp(2)}
 
 
-def test_interrupted_and_repeated_merge_stores_each_film_once(user_client, second_device_client):
+def test_film_pushed_repeatedly_by_two_devices_is_stored_once(user_client, second_device_client):
     for account_film_id in (2, 3):
         push_item(second_device_client, account_film_id)
     push_item(user_client, film_id=1, minute=1)
@@ -120,10 +120,15 @@ def test_interrupted_and_repeated_merge_stores_each_film_once(user_client, secon
     assert sorted(pull_film_ids(user_client)) == [1, 2, 3]
 
 
-def test_film_unknown_to_the_film_database_can_be_changed_and_deleted(user_client):
+def test_film_unknown_to_the_film_database_can_be_changed(user_client):
     push_item(user_client)
 
     assert push_item(user_client, minute=1, status="watched").json()["title"] == "Tokyo Story"
+
+
+def test_film_unknown_to_the_film_database_can_be_deleted(user_client):
+    push_item(user_client)
+
     assert push_item(user_client, minute=2, deleted=True).json()["deleted"] is True
 
 
