@@ -3,6 +3,6 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '..')];
+config.watchFolders = ['../src', '../node_modules'].map(name => path.resolve(__dirname, name));
 
 module.exports = config;

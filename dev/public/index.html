@@ -30,6 +30,10 @@
       * {
         scrollbar-width: none;
       }
+      /* The swipeable rows otherwise block scrolling by touch in a browser. */
+      [data-testid='watchlist'] * {
+        touch-action: pan-y !important;
+      }
     </style>
   </head>
   <body>

@@ -67,6 +67,7 @@ test('deleting the account clears the other device', async ({ device, secondDevi
 
   await deleteAccount(device);
 
+  await expect(secondDevice.getText('Your account was deleted')).toBeVisible();
   await expect(secondDevice.getText('Sign in to sync across devices')).toBeVisible();
   await expect(secondDevice.getText('Nothing saved yet.')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { FAMILY_PROMPT } from '../support/server';
+import { FAMILY_PROMPT, FILM_IDS, type FilmTitle } from '../support/server';
 
 test("a starred film is on the guest's watchlist", async ({ device }) => {
   const [title] = await device.searchFilms(FAMILY_PROMPT);
@@ -47,6 +47,27 @@ test('a slow swipe is not a long press', async ({ device }) => {
   await device.endTouch();
 
   await expect(device.getRow('Tokyo Story')).toBeVisible();
+});
+
+test('a swipe moves a film out of the selected filter', async ({ device }) => {
+  await device.seedWatchlist(['Tokyo Story']);
+  await device.openTab('Watchlist');
+  await device.tapButton('To watch, 1 film');
+
+  await device.dragBy(device.getRow('Tokyo Story'), -140);
+  await device.endTouch();
+
+  await expect(device.getText('Moved Tokyo Story to Watched')).toBeInViewport();
+});
+
+test('a vertical drag on a row scrolls the list', async ({ device }) => {
+  await device.seedWatchlist(Object.keys(FILM_IDS) as FilmTitle[]);
+  await device.openTab('Watchlist');
+
+  await device.dragBy(device.getRow('Chungking Express'), 0, -400);
+  await device.endTouch();
+
+  await expect(device.getRow('Fallen Angels')).toBeInViewport();
 });
 
 test('a change survives a restart', async ({ device }) => {

@@ -30,6 +30,12 @@ test('a form taller than the remaining space shows its top', async () => {
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 400 });
 });
 
+test('a hidden page is not taken for an open keyboard', async () => {
+  await setLayout('form-scroll-view', 0, 0);
+
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
 test('a tap reaches a button while the keyboard is open', () => {
   expect(screen.getByTestId('form-scroll-view')).toHaveProp('keyboardShouldPersistTaps', 'handled');
 });

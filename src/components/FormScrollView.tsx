@@ -34,7 +34,7 @@ export function FormScrollView({ header, form, children, bottomInset, ref }: Pro
 
   function scrollFormIntoView(): void {
     const { formTop, formBottom, viewportHeight, maxViewportHeight } = layout.current;
-    const isKeyboardOpen = viewportHeight < maxViewportHeight;
+    const isKeyboardOpen = viewportHeight > 0 && viewportHeight < maxViewportHeight;
     if (!isKeyboardOpen) return;
     const hiddenHeight = Math.max(0, formBottom + spacing.md - viewportHeight);
     scrollView.current?.scrollTo({ y: Math.min(hiddenHeight, formTop) });

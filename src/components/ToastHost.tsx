@@ -20,11 +20,13 @@ export function showToast(message: string, { onUndo, onHide }: ToastOptions = {}
 }
 
 export function ToastHost(): ReactElement {
-  // Undo must not restore an account's film after sign-out.
   useEffect(
     () =>
       useSessionStore.subscribe((current, previous) => {
+        // Undo must not restore an account's film after sign-out.
         if (current.account?.id !== previous.account?.id) Toast.hide();
+        if (current.isAccountDeleted && !previous.isAccountDeleted)
+          showToast('Your account was deleted');
       }),
     [],
   );

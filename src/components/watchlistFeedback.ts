@@ -16,6 +16,15 @@ export function saveWithStatus(film: FilmSnapshot, status: WatchStatus): void {
   reportEdit(saveToWatchlist(film, status));
 }
 
+export function moveWithUndo(item: WatchlistItem, status: WatchStatus, statusLabel: string): void {
+  saveWithStatus(item, status);
+  // This toast replaces a removal's toast without calling its onHide.
+  removedItems = [];
+  showToast(`Moved ${item.title} to ${statusLabel}`, {
+    onUndo: () => saveWithStatus(item, item.status),
+  });
+}
+
 export function removeWithUndo(item: WatchlistItem): void {
   removedItems = [
     ...removedItems.filter(({ film_id }) => !watchlistReplica.getSavedItem(film_id)),

@@ -55,7 +55,7 @@ export async function signIn(email: string, code: string): Promise<void> {
   await updateSettings({ region: user.region, isRegionPending: false });
   // The token is stored last, so an interruption cannot pair it with another account's data.
   await tokenStorage.setItemAsync(TOKEN_KEY, token);
-  useSessionStore.setState({ account, token });
+  useSessionStore.setState({ account, token, isAccountDeleted: false });
   useUsageStore.setState({ usage: null });
   startSync();
 }
@@ -105,4 +105,5 @@ async function clearAllData(): Promise<void> {
   await clearAccountData();
   await clearDeviceHistory();
   await removeUnsavedFilms();
+  useSessionStore.setState({ isAccountDeleted: true });
 }

@@ -7,12 +7,18 @@ type SessionAccount = Pick<Account, 'id' | 'email'>;
 type SessionState = {
   account: SessionAccount | null;
   token: string | null;
+  /** True from the account's deletion, on any device, until the next sign-in. */
+  isAccountDeleted: boolean;
 };
 
 type SessionStatus = 'guest' | 'signed_in' | 'expired';
 
 /** The functions in `authentication.ts` change this state. */
-export const useSessionStore = create<SessionState>(() => ({ account: null, token: null }));
+export const useSessionStore = create<SessionState>(() => ({
+  account: null,
+  token: null,
+  isAccountDeleted: false,
+}));
 
 export function selectSessionStatus({ account, token }: SessionState): SessionStatus {
   if (!account) return 'guest';

@@ -17,7 +17,7 @@ export function ClearHistorySheet({ onClose }: SheetProps): ReactElement {
   return (
     <ConfirmationSheet
       title="Clear search history?"
-      message={`This removes your prompts and their results from ${isSignedIn ? 'every device' : 'this device'}. Your watchlist stays as it is.`}
+      message={`This removes your prompts and their results from ${isSignedIn ? 'your account and this device' : 'this device'}. Your watchlist stays as it is.`}
       confirmLabel="Clear history"
       cancelLabel="Keep history"
       onConfirm={handleConfirm}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { TextField } from '@/components/TextField';
-import { showToast } from '@/components/ToastHost';
 import { deleteAccount } from '@/store/authentication';
 import { watchlistReplica } from '@/store/watchlist';
 import { formatCount } from '@/utils/format';
@@ -16,11 +15,6 @@ export function DeleteAccountSheet({ onClose }: SheetProps): ReactElement {
   const watchlistSummary =
     filmCount > 0 ? `the ${formatCount(filmCount, 'film')} on your watchlist` : 'your watchlist';
 
-  async function handleConfirm(): Promise<void> {
-    await deleteAccount();
-    showToast('Your account was deleted');
-  }
-
   return (
     <ConfirmationSheet
       title="Delete your account?"
@@ -28,7 +22,7 @@ export function DeleteAccountSheet({ onClose }: SheetProps): ReactElement {
       confirmLabel="Delete account"
       cancelLabel="Keep my account"
       isConfirmDisabled={typedText.normalize('NFKC').trim().toUpperCase() !== CONFIRMATION_WORD}
-      onConfirm={handleConfirm}
+      onConfirm={deleteAccount}
       onClose={onClose}
     >
       <TextField

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/Notice';
+import { SearchNotice } from '@/components/SearchNotice';
 import { Text } from '@/components/Text';
-import { OFFLINE_SEARCH_MESSAGE } from '@/constants/messages';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useNetworkStore } from '@/store/network';
 import { RESULT_COUNT, useSearchStore } from '@/store/search';
 import { useSettingsStore } from '@/store/settings';
 import type { FilmSnapshot } from '@/types/watchlist';
@@ -21,7 +20,6 @@ type Props = { isSlow: boolean; onOpen: (snapshot: FilmSnapshot) => void };
 
 export function ResultList({ isSlow, onOpen }: Props): ReactElement {
   const { items, isLoading } = useSearchStore();
-  const isOnline = useNetworkStore(state => state.isOnline);
   const region = useSettingsStore(state => state.region);
   const missingRanks = Array.from({ length: RESULT_COUNT }, (_, index) => index + 1).slice(
     items.length,
@@ -33,9 +31,7 @@ export function ResultList({ isSlow, onOpen }: Props): ReactElement {
 
   return (
     <>
-      {!isOnline && (
-        <Notice icon="cloud-offline-outline" color="textBody" message={OFFLINE_SEARCH_MESSAGE} />
-      )}
+      <SearchNotice />
       {isSlow && <Notice icon="hourglass-outline" color="textBody" message={SLOW_MESSAGE} />}
       {!isLoading && missingRanks.length > 0 && (
         <Notice

@@ -86,6 +86,15 @@ describe('when loaded', () => {
     });
   });
 
+  test('running out of films is not blamed on the prompt', async () => {
+    await launchWithResults([buildSearchItem(1)]);
+    api.routes['POST /search'].mockRejectedValueOnce(buildHttpError('no_matches'));
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('No more films for this prompt')).toBeOnTheScreen();
+  });
+
   test('the edit button returns to Search with the prompt', async () => {
     await launchWithResults([buildSearchItem(1)]);
     await pressButton('Back');

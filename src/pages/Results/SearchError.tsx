@@ -6,7 +6,7 @@ import { EmptyState, type EmptyStateContent } from '@/components/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutConstraints } from '@/hooks/useLayoutConstraints';
 import type { ApiError } from '@/services/api/errors';
-import { retrySearch } from '@/store/search';
+import { retrySearch, useSearchStore } from '@/store/search';
 import { useIsSignedIn } from '@/store/session';
 import { appendLocalResetTime } from '@/utils/format';
 
@@ -22,8 +22,9 @@ type ErrorContent = EmptyStateContent & { action?: { label: string; onPress: () 
 
 export function SearchError(props: Props): ReactElement {
   const isSignedIn = useIsSignedIn();
+  const hasShownFilms = useSearchStore(state => state.shownFilmIds.length > 0);
   const { isShort } = useLayoutConstraints();
-  const { action, ...content } = describeError(props, isSignedIn);
+  const { action, ...content } = describeError(props, { isSignedIn, hasShownFilms });
   useAnnouncement(`${content.title}. ${content.message}`);
 
   return (
@@ -36,7 +37,10 @@ export function SearchError(props: Props): ReactElement {
   );
 }
 
-function describeError({ error, onEdit, onOpenTab }: Props, isSignedIn: boolean): ErrorContent {
+function describeError(
+  { error, onEdit, onOpenTab }: Props,
+  { isSignedIn, hasShownFilms }: { isSignedIn: boolean; hasShownFilms: boolean },
+): ErrorContent {
   const { code, message } = error;
   const editAction = { label: 'Rephrase', onPress: onEdit };
   const onSignIn = (): void => onOpenTab('Account');
@@ -61,7 +65,12 @@ function describeError({ error, onEdit, onOpenTab }: Props, isSignedIn: boolean)
       };
     }
     case 'no_matches':
-      return { icon: 'search-outline', title: 'Nothing on the bill', message, action: editAction };
+      return {
+        icon: 'search-outline',
+        title: hasShownFilms ? 'No more films for this prompt' : 'Nothing on the bill',
+        message,
+        action: editAction,
+      };
     case 'invalid_prompt':
       return {
         icon: 'create-outline',

@@ -3,14 +3,13 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { SearchNotice } from '@/components/SearchNotice';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useNetworkStore } from '@/store/network';
 import { spacing } from '@/styles/tokens';
 import { typography } from '@/styles/typography';
 import { findPromptError, MAX_PROMPT_LENGTH, measurePrompt } from '@/utils/prompt';
-
-import { SearchNotice } from './SearchNotice';
 
 export type PromptValues = { prompt: string };
 
@@ -40,6 +39,7 @@ export function PromptForm({ control, onSubmit }: Props): ReactElement {
         multiline
         returnKeyType="search"
         submitBehavior="blurAndSubmit"
+        blurOnSubmit
         style={styles.input}
         footer={
           <Text

@@ -16,10 +16,17 @@ export function SwipeToToggle({ isWatched, onToggle, children }: Props): ReactEl
   const swipeable = useRef<SwipeableMethods>(null);
   // Fixed when a drag starts, so that the panel does not change while the row springs back.
   const [wasWatched, setWasWatched] = useState(isWatched);
+  // A toggle can unmount the row, so it waits until the asynchronous close() has started.
+  const isTogglePending = useRef(false);
 
   function handleSwipe(): void {
+    isTogglePending.current = true;
     swipeable.current?.close();
-    onToggle();
+  }
+
+  function handleWillClose(): void {
+    if (isTogglePending.current) onToggle();
+    isTogglePending.current = false;
   }
 
   function renderPanel(): ReactElement {
@@ -42,6 +49,7 @@ export function SwipeToToggle({ isWatched, onToggle, children }: Props): ReactEl
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setWasWatched(isWatched)}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableWillClose={handleWillClose}
     >
       {children}
     </Swipeable>

@@ -79,6 +79,15 @@ describe('with items', () => {
     expect(getRows()).toContain('Tokyo Story: Watched');
   });
 
+  test('a toggle that moves a film out of the filter can be undone', async () => {
+    await pressButton('To watch, 1 film');
+    await pressButton('Mark Tokyo Story as watched');
+
+    await pressButton('Undo');
+
+    expect(getRows()).toEqual(['Tokyo Story: To watch']);
+  });
+
   test('Undo restores the position and the status', async () => {
     await performRowAction('Late Spring', 'remove');
 

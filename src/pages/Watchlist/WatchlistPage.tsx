@@ -42,8 +42,10 @@ export function WatchlistPage({ navigation }: TabPageProps<'Watchlist'>): ReactE
     [navigation],
   );
   const renderItem = useCallback(
-    ({ item }: { item: WatchlistItem }) => <WatchlistRow item={item} onOpen={openFilm} />,
-    [openFilm],
+    ({ item }: { item: WatchlistItem }) => (
+      <WatchlistRow item={item} isFiltered={filter !== 'all'} onOpen={openFilm} />
+    ),
+    [filter, openFilm],
   );
 
   const header = (
@@ -74,6 +76,7 @@ export function WatchlistPage({ navigation }: TabPageProps<'Watchlist'>): ReactE
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <FlashList
         ref={list}
+        testID="watchlist"
 
         data={itemsByFilter[filter]}
         keyExtractor={item => String(item.film_id)}

@@ -5,7 +5,7 @@ import { Touchable as GestureTouchable } from 'react-native-gesture-handler';
 import { Icon } from '@/components/Icon';
 import { Poster } from '@/components/Poster';
 import { Text } from '@/components/Text';
-import { removeWithUndo, saveWithStatus } from '@/components/watchlistFeedback';
+import { moveWithUndo, removeWithUndo, saveWithStatus } from '@/components/watchlistFeedback';
 import { colors, PRESSED_OPACITY, sizes, spacing } from '@/styles/tokens';
 import type { WatchlistItem } from '@/types/watchlist';
 
@@ -13,16 +13,26 @@ import { FILTER_LABELS } from './filters';
 import { SwipeToToggle } from './SwipeToToggle';
 import { useDisplayedFilm } from './useDisplayedFilm';
 
-type Props = { item: WatchlistItem; onOpen: (item: WatchlistItem) => void };
+type Props = { item: WatchlistItem; isFiltered: boolean; onOpen: (item: WatchlistItem) => void };
 
-export const WatchlistRow = memo(function WatchlistRow({ item, onOpen }: Props): ReactElement {
+export const WatchlistRow = memo(function WatchlistRow({
+  item,
+  isFiltered,
+  onOpen,
+}: Props): ReactElement {
   const { title, year, director, poster_path } = useDisplayedFilm(item.film_id) ?? item;
   const isWatched = item.status === 'watched';
   const statusLabel = FILTER_LABELS[item.status];
   const toggleLabel = `Mark ${title} as ${isWatched ? 'to watch' : 'watched'}`;
 
   function toggleStatus(): void {
-    saveWithStatus(item, isWatched ? 'to_watch' : 'watched');
+    const status = isWatched ? 'to_watch' : 'watched';
+    // Under a filter the row disappears, so its own button cannot revert the change.
+    if (isFiltered) {
+      moveWithUndo(item, status, FILTER_LABELS[status]);
+    } else {
+      saveWithStatus(item, status);
+    }
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {

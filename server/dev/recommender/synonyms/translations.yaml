@@ -11,7 +11,7 @@ family film: toda la familia, en famille, toute la famille, ganze familie, niño
   kinderfilm, bambini, crianças, для детей
 French: francesa, français, française, französisch, französischer, francese
 German: alemana, allemand, deutsch, deutscher, tedesco
-horror film, scary: terror, miedo, horreur, peur, horrorfilm, gruselig, paura, medo, ужасы, страшный
+horror film, scary: terror, miedo, horreur, peur, horrorfilm, gruselig, paura, medo, ужасы, ужасов, страшный
 Italian: italiana, italiano, italien, italienisch
 Japanese: japonesa, japonais, japanisch, giapponese
 romance, romantic: amor, amour, d'amour, amore, d'amore, romántica, romántico, romantique, liebe,

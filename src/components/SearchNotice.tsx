@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Notice } from '@/components/Notice';
-import { OFFLINE_SEARCH_MESSAGE } from '@/constants/messages';
 import { useNetworkStore } from '@/store/network';
 import { useUsageStore } from '@/store/usage';
 import { formatCount } from '@/utils/format';
+
+import { Notice } from './Notice';
 
 const LOW_SEARCH_COUNT = 3;
 
@@ -19,7 +19,7 @@ export function SearchNotice(): ReactElement | null {
       <Notice
         icon="cloud-offline-outline"
         color="textBody"
-        message={OFFLINE_SEARCH_MESSAGE}
+        message="You're offline. Searching needs a connection."
         style={styles.notice}
       />
     );
