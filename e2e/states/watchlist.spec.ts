@@ -34,6 +34,13 @@ test('first sync', async ({ device }) => {
   await captureState(device, 'watchlist-first-sync', device.page.getByRole('progressbar'));
 });
 
+test('failed first sync', async ({ device }) => {
+  await device.page.route(`${API_URL}/watchlist*`, route => route.abort());
+  await device.signIn(createEmail());
+  await device.openTab('Watchlist');
+  await captureState(device, 'watchlist-first-sync-failed', "Couldn't load your watchlist");
+});
+
 test('changes waiting offline', async ({ device }) => {
   await device.seedWatchlist(['Stalker', 'Still Walking', 'Fallen Angels']);
   await device.signIn(createEmail());

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useNetworkStore } from '@/store/network';
 import { useUsageStore } from '@/store/usage';
@@ -10,17 +10,17 @@ import { Notice } from './Notice';
 const LOW_SEARCH_COUNT = 3;
 
 /** Explains why searching is, or soon will be, unavailable. */
-export function SearchNotice(): ReactElement | null {
+export function SearchNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const isOnline = useNetworkStore(state => state.isOnline);
   const usage = useUsageStore(state => state.usage);
 
   if (!isOnline) {
     return (
       <Notice
+        style={style}
         icon="cloud-offline-outline"
         color="textBody"
         message="You're offline. Searching needs a connection."
-        style={styles.notice}
       />
     );
   }
@@ -30,9 +30,5 @@ export function SearchNotice(): ReactElement | null {
     remainingCount > 0
       ? `${formatCount(remainingCount, 'search', 'searches')} left today`
       : 'No searches left until midnight UTC';
-  return <Notice icon="ticket-outline" message={message} style={styles.notice} />;
+  return <Notice style={style} icon="ticket-outline" message={message} />;
 }
-
-const styles = StyleSheet.create({
-  notice: { justifyContent: 'center' },
-});

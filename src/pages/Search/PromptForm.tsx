@@ -52,13 +52,14 @@ export function PromptForm({ control, onSubmit }: Props): ReactElement {
         }
       />
       <Button label="Search" icon="search" onPress={onSubmit} isDisabled={!isOnline} />
-      <SearchNotice />
+      <SearchNotice style={styles.notice} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
+  notice: { justifyContent: 'center' },
   input: {
     minHeight: 72,
     maxHeight: 120,

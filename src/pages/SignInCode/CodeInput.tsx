@@ -18,8 +18,8 @@ export function CodeInput({ value, isInvalid, onChangeText }: Props): ReactEleme
             key={index}
             style={[
               styles.box,
-              isFocused && index === value.length && styles.activeBox,
               isInvalid && styles.invalidBox,
+              isFocused && index === value.length && styles.activeBox,
             ]}
           >
             <Text variant="digit">{value.charAt(index)}</Text>

@@ -24,7 +24,7 @@ export function SignInCodePage({ navigation, route }: StackPageProps<'SignInCode
               Check your email
             </Text>
             <Text color="textMuted">
-              We sent a 6-digit code to <Text>{email}</Text>.{'\n'}It expires in 10 minutes.
+              We sent a 6-digit code to <Text>{email}</Text>.{'\n'}A code is valid for 10 minutes.
             </Text>
           </View>
         }
