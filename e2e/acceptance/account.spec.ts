@@ -72,6 +72,17 @@ test('deleting the account clears the other device', async ({ device, secondDevi
   await expect(secondDevice.getText('Nothing saved yet.')).toBeVisible();
 });
 
+test("deleting the account closes the other device's sheet", async ({ device, secondDevice }) => {
+  const email = createEmail();
+  await secondDevice.signIn(email);
+  await secondDevice.tapButton('Delete account');
+  await device.signIn(email);
+
+  await deleteAccount(device);
+
+  await expect(secondDevice.getButton('Keep my account')).toBeHidden();
+});
+
 test('clearing the search history reaches the other device', async ({ device, secondDevice }) => {
   const email = createEmail();
   await device.signIn(email);
@@ -108,4 +119,24 @@ test('dragging its handle down closes a sheet', async ({ device }) => {
   await device.endTouch();
 
   await expect(device.getText('Clear search history?')).toBeHidden();
+});
+
+test('a swipe does not revert the same change from another device', async ({
+  device,
+  secondDevice,
+}) => {
+  const email = createEmail();
+  await device.seedWatchlist(['Tokyo Story', 'Solaris']);
+  for (const signedInDevice of [device, secondDevice]) {
+    await signedInDevice.signIn(email);
+    await signedInDevice.openTab('Watchlist');
+  }
+  await device.dragBy(device.getRow('Tokyo Story'), -140);
+  await secondDevice.tapButton('Mark Tokyo Story as watched');
+  await device.getButton('Watched, 1 film').waitFor();
+
+  await device.endTouch();
+  await device.tapButton('Mark Solaris as watched');
+
+  await expect(secondDevice.getButton('Watched, 2 films')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { FAMILY_PROMPT, FILM_IDS, type FilmTitle } from '../support/server';
+import { buildWatchlistItem, FAMILY_PROMPT, FILM_IDS, type FilmTitle } from '../support/server';
 
 test("a starred film is on the guest's watchlist", async ({ device }) => {
   const [title] = await device.searchFilms(FAMILY_PROMPT);
@@ -47,6 +47,21 @@ test('a slow swipe is not a long press', async ({ device }) => {
   await device.endTouch();
 
   await expect(device.getRow('Tokyo Story')).toBeVisible();
+});
+
+test('a drag that continues a long press changes no other film', async ({ device }) => {
+  const template = await buildWatchlistItem(FILM_IDS.Solaris);
+  // FlashList recycles the removed row only if the list is longer than the viewport.
+  await device.storeItems(
+    Array.from({ length: 30 }, (_, index) => ({ ...template, film_id: 9_000_000 + index })),
+  );
+  await device.openTab('Watchlist');
+
+  await device.longPressAndDragBy(device.rows.first(), 140);
+  await device.endTouch();
+  await device.page.waitForTimeout(1000);
+
+  await expect(device.getButton('Watched, 0 films')).toBeVisible();
 });
 
 test('a swipe moves a film out of the selected filter', async ({ device }) => {

@@ -143,11 +143,14 @@ export class Device {
 
   /** Drags from the center of `target`, and keeps the finger down. */
   async dragBy(target: Locator, distanceX: number, distanceY = 0) {
-    const { x, y } = await this.startTouch(target);
-    for (let step = 1; step <= 10; step++) {
-      const touchPoints = [{ x: x + (distanceX * step) / 10, y: y + (distanceY * step) / 10 }];
-      await this.session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-    }
+    await this.moveTouch(await this.startTouch(target), distanceX, distanceY);
+  }
+
+  /** Long-presses `target`, then drags with the same touch, and keeps the finger down. */
+  async longPressAndDragBy(target: Locator, distanceX: number) {
+    const origin = await this.startTouch(target);
+    await this.page.waitForTimeout(LONG_PRESS_DURATION_MS);
+    await this.moveTouch(origin, distanceX, 0);
   }
 
   async endTouch() {
@@ -163,5 +166,16 @@ export class Device {
       touchPoints: [point],
     });
     return point;
+  }
+
+  private async moveTouch(
+    { x, y }: { x: number; y: number },
+    distanceX: number,
+    distanceY: number,
+  ) {
+    for (let step = 1; step <= 10; step++) {
+      const touchPoints = [{ x: x + (distanceX * step) / 10, y: y + (distanceY * step) / 10 }];
+      await this.session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+    }
   }
 }

@@ -21,7 +21,10 @@ export function moveWithUndo(item: WatchlistItem, status: WatchStatus, statusLab
   // This toast replaces a removal's toast without calling its onHide.
   removedItems = [];
   showToast(`Moved ${item.title} to ${statusLabel}`, {
-    onUndo: () => saveWithStatus(item, item.status),
+    onUndo: () => {
+      // Another device can have removed the film since.
+      if (watchlistReplica.getSavedItem(item.film_id)) saveWithStatus(item, item.status);
+    },
   });
 }
 

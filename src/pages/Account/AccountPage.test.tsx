@@ -118,6 +118,17 @@ describe('when signed in', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
   });
 
+  test('signing out clears the prompt field', async () => {
+    await openTab('Search');
+    await typeText('Describe the films you want', 'film noir');
+    await openTab('Account');
+
+    await pressButton('Sign out');
+
+    await openTab('Search');
+    expect(screen.getByLabelText('Describe the films you want')).toHaveDisplayValue('');
+  });
+
   test('the back button closes a sheet', async () => {
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await pressButton('Clear search history');

@@ -41,6 +41,8 @@ export function AccountPage({ navigation }: TabPageProps<'Account'>): ReactEleme
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const { isSigningOut, requestSignOut } = useSignOut(() => openSheet('signOut'));
   const Sheet = sheetName && SHEETS[sheetName];
+  // Another device can delete the account while one of these sheets is open.
+  if (!account && (sheetName === 'signOut' || sheetName === 'deleteAccount')) setSheetName(null);
 
   useFocusEffect(refreshAccountData);
 

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { Wordmark } from '@/components/Wordmark';
 import { refreshAccountData } from '@/store/lifecycle';
 import { openRecentSearch, startSearch } from '@/store/search';
+import { useSessionStore } from '@/store/session';
 import { colors, spacing } from '@/styles/tokens';
 import type { TabPageProps } from '@/types/navigation';
 import type { RecentSearch } from '@/types/records';
@@ -35,6 +36,15 @@ export function SearchPage({ navigation, route }: TabPageProps<'Search'>): React
     reset({ prompt: route.params.prompt });
     scrollView.current?.scrollToTop();
   }, [route.params, reset]);
+
+  // The field must not show an account's last prompt after sign-out or deletion.
+  useEffect(
+    () =>
+      useSessionStore.subscribe((current, previous) => {
+        if (previous.account && current.account?.id !== previous.account.id) reset({ prompt: '' });
+      }),
+    [reset],
+  );
 
   function submitPrompt({ prompt }: PromptValues): void {
     void startSearch(normalizePrompt(prompt));

@@ -25,7 +25,8 @@ export function SwipeToToggle({ isWatched, onToggle, children }: Props): ReactEl
   }
 
   function handleWillClose(): void {
-    if (isTogglePending.current) onToggle();
+    // A sync during the drag can already have applied the change that the panel shows.
+    if (isTogglePending.current && isWatched === wasWatched) onToggle();
     isTogglePending.current = false;
   }
 

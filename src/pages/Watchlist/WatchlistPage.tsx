@@ -19,6 +19,7 @@ import { FilterChips } from './FilterChips';
 import { groupByFilter, type Filter } from './filters';
 import { SignInBanner } from './SignInBanner';
 import { SyncNotice } from './SyncNotice';
+import { WatchlistCell } from './WatchlistCell';
 import { WatchlistRow } from './WatchlistRow';
 
 export function WatchlistPage({ navigation }: TabPageProps<'Watchlist'>): ReactElement {
@@ -81,6 +82,7 @@ export function WatchlistPage({ navigation }: TabPageProps<'Watchlist'>): ReactE
         data={itemsByFilter[filter]}
         keyExtractor={item => String(item.film_id)}
         renderItem={renderItem}
+        CellRendererComponent={WatchlistCell}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyWatchlist

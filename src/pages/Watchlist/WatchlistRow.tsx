@@ -42,7 +42,8 @@ export const WatchlistRow = memo(function WatchlistRow({
   }
 
   return (
-    <SwipeToToggle isWatched={isWatched} onToggle={toggleStatus}>
+    // FlashList recycles rows. Without the key, an active gesture would apply to the next `item`.
+    <SwipeToToggle key={item.film_id} isWatched={isWatched} onToggle={toggleStatus}>
       {/* The swipe cancels a press on gesture-handler's buttons, so it cannot fire afterwards. */}
       <View style={styles.row} testID="watchlist-row">
         <GestureTouchable
