@@ -28,7 +28,7 @@ ERRORS_BY_HTTP_STATUS = {
 
 
 class FilmDatabaseFake:
-    """The subset of TMDB's v3 API that the server calls."""
+    """The routes of TMDB's v3 API that the server calls."""
 
     def __init__(self, state: FakeState, catalog: Catalog) -> None:
         films = sorted(catalog.films, key=lambda film: -film.vote_count)
@@ -72,7 +72,7 @@ class FilmDatabaseFake:
 
     async def search_films(self, request: Request) -> Response:
         query_words = get_query_words(request)
-        year = request.query_params.get("year") or request.query_params.get("primary_release_year")
+        year = request.query_params.get("year")
         rows = [
             tmdb_payloads.serialize_summary(film)
             for film in self.films_by_id.values()

@@ -56,14 +56,21 @@ def test_busy_port_is_named_in_one_line(unresponsive_port):
     assert line.startswith(f"Port {unresponsive_port} is unavailable")
 
 
-def test_sigterm_leaves_no_process_and_no_database(ready_stack):
+def test_sigterm_stops_every_process(ready_stack):
     children = psutil.Process(ready_stack.pid).children()
-    database_url = children[0].environ()["DATABASE_URL"]
 
     ready_stack.terminate()
     read_remaining_lines(ready_stack)
 
     assert [child for child in children if child.is_running()] == []
+
+
+def test_sigterm_drops_the_temporary_database(ready_stack):
+    database_url = psutil.Process(ready_stack.pid).children()[0].environ()["DATABASE_URL"]
+
+    ready_stack.terminate()
+    read_remaining_lines(ready_stack)
+
     with pytest.raises(psycopg.OperationalError, match="does not exist"):
         psycopg.connect(database_url)
 

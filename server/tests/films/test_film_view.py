@@ -2,6 +2,7 @@ from unittest.mock import ANY
 
 import pytest
 
+from tests.core.responses import read_error
 from tests.films.factories import FilmFactory
 from tests.films.tmdb_server import build_movie_body, build_provider_row
 
@@ -54,14 +55,14 @@ def test_invalid_token_is_ignored(client):
 def test_unknown_film_is_not_found(client, film_id):
     response = client.get(f"/films/{film_id}?region=US")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert read_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("query", ["", "region=USA", "region=%00U"])
 def test_missing_or_invalid_region_is_rejected(client, query):
     response = client.get(f"/films/1?{query}")
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+    assert read_error(response) == (400, "invalid_request")
 
 
 def test_outage_without_cached_film_is_unavailable(client, tmdb_server):

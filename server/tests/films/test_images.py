@@ -10,6 +10,7 @@ from django.db import connections
 from films.images import fetch_image
 from films.models import StoredImage
 from tests.core.concurrency import run_concurrently
+from tests.core.responses import read_error
 from tests.films.factories import FilmFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -64,7 +65,7 @@ def test_access_token_is_not_sent_to_the_image_server(client, tmdb_server):
 def test_unknown_path_or_size_is_not_found_without_a_download(client, tmdb_server, path):
     response = client.get(f"/images/{path}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert read_error(response) == (404, "not_found")
     assert tmdb_server.requests == []
 
 

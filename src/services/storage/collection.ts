@@ -17,7 +17,7 @@ export type CollectionDefinition<Data> = {
   getId: (record: Data) => string | number;
 };
 
-export type Collection<Data> = {
+type Collection<Data> = {
   loadRecords: () => Promise<Data[]>;
   saveRecords: (records: Data[]) => Promise<void>;
   deleteRecords: (records: Data[]) => Promise<void>;
